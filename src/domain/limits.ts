@@ -1,0 +1,15 @@
+export const MAX_NAME_LENGTH = 200;
+export const MAX_BARCODE_LENGTH = 64;
+export const MAX_KCAL_PER_100 = 900;
+export const MAX_PORTION_COUNT = 20;
+export const MAX_PORTION_NAME_LENGTH = 100;
+export const MAX_QUANTITY = 5000;
+export const MAX_PLANNING_DAYS = 14;
+export const MIN_WEIGHT_KG = 20;
+export const MAX_WEIGHT_KG = 400;
+export const MIN_RECIPE_SERVINGS = 1;
+export const MAX_RECIPE_SERVINGS = 100;
+export const MAX_INGREDIENT_COUNT = 100;
+export const MIN_ESTIMATE_TEXT_LENGTH = 3;
+export const MAX_ESTIMATE_TEXT_LENGTH = 500;
+export const MIN_TARGET_KCAL = 1200;

@@ -1,0 +1,66 @@
+import { drizzle, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
+import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
+
+export type SqlParameter = string | number | null;
+
+/** Runs one statement on the device's single SQLite connection and returns its rows. */
+export type ExecuteSql = (sql: string, params: SqlParameter[]) => Promise<unknown[][]>;
+
+export type Connection = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
+
+export type Transaction = Connection & { startedAt: Date };
+
+/**
+ * Calls run one at a time, in order. Inside a callback use its parameter: a nested `read` or
+ * `write` would wait for the callback and deadlock.
+ */
+export interface Database {
+  read<Result>(callback: (connection: Connection) => Promise<Result>): Promise<Result>;
+  /** Commits when `callback` resolves and rolls back when it rejects. */
+  write<Result>(callback: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** Calls `listener` after each commit that wrote to a table. Returns the unsubscribe function. */
+  subscribe(listener: (tableNames: ReadonlySet<string>) => void): () => void;
+}
+
+const WRITE_STATEMENT = /^(?:insert into|update|delete from) "(\w+)"/;
+
+export function createDatabase(executeSql: ExecuteSql, getNow: () => Date): Database {
+  const listeners = new Set<(tableNames: ReadonlySet<string>) => void>();
+  let writtenTableNames = new Set<string>();
+  let queueTail: Promise<unknown> = Promise.resolve();
+
+  const connection = drizzle(
+    async (sql, params: SqlParameter[], method) => {
+      const tableName = WRITE_STATEMENT.exec(sql)?.[1];
+      if (tableName) writtenTableNames.add(tableName);
+      const rows = await executeSql(sql, params);
+      // Drizzle expects the row itself, or undefined, for `get`.
+      return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+    },
+    { casing: 'snake_case' },
+  );
+
+  function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = queueTail.then(task);
+    queueTail = result.catch(() => undefined);
+    return result;
+  }
+
+  return {
+    read: (callback) => enqueue(() => callback(connection)),
+    write: (callback) =>
+      enqueue(async () => {
+        const tableNames = new Set<string>();
+        writtenTableNames = tableNames;
+        const result = await connection.transaction((transaction) =>
+          callback(Object.assign(transaction, { startedAt: getNow() })),
+        );
+        if (tableNames.size > 0) listeners.forEach((listener) => listener(tableNames));
+        return result;
+      }),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,76 @@
+import { getTableColumns, inArray, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+
+import type { RecordOf, RecordType } from '../domain/records/recordTypes';
+import { splitIntoChunks } from '../utils/splitIntoChunks';
+import type { Connection, Transaction } from './database';
+import * as tables from './schema/records';
+
+/** Keeps a statement on the widest table below SQLite's limit of 32,766 parameters. */
+export const ROWS_PER_STATEMENT = 500;
+
+export const RECORD_TABLES = {
+  profile: tables.profiles,
+  targetSet: tables.targetSets,
+  weighIn: tables.weighIns,
+  dayStatus: tables.dayStatuses,
+  food: tables.foods,
+  recipe: tables.recipes,
+  pantryItem: tables.pantryItems,
+  diaryEntry: tables.diaryEntries,
+} satisfies { [Type in RecordType]: { $inferSelect: RecordOf<Type> } };
+
+/** Omits ids that have no live record. The order of the result is unspecified. */
+export async function findRecords<Type extends RecordType>(
+  connection: Connection,
+  type: Type,
+  ids: readonly string[],
+): Promise<RecordOf<Type>[]> {
+  const table = RECORD_TABLES[type as RecordType];
+  const records = [];
+  for (const chunk of splitIntoChunks(ids, ROWS_PER_STATEMENT)) {
+    records.push(...(await connection.select().from(table).where(inArray(table.id, chunk))));
+  }
+  return records as RecordOf<Type>[];
+}
+
+export async function findRecord<Type extends RecordType>(
+  connection: Connection,
+  type: Type,
+  id: string,
+): Promise<RecordOf<Type> | null> {
+  const [record] = await findRecords(connection, type, [id]);
+  return record ?? null;
+}
+
+/** Leaves `recordVersions` alone. A local edit uses `saveRecords` instead. */
+export async function upsertRows<Type extends RecordType>(
+  transaction: Transaction,
+  type: Type,
+  records: readonly RecordOf<Type>[],
+): Promise<void> {
+  const table = RECORD_TABLES[type as RecordType];
+  const updatedColumns = Object.fromEntries(
+    Object.keys(getTableColumns(table))
+      .filter((key) => key !== 'id')
+      .map((key) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]),
+  );
+  for (const chunk of splitIntoChunks(records, ROWS_PER_STATEMENT)) {
+    await transaction
+      .insert(table)
+      .values(chunk)
+      .onConflictDoUpdate({ target: table.id, set: updatedColumns });
+  }
+}
+
+/** Leaves `recordVersions` alone. A local delete uses `deleteRecords` instead. */
+export async function deleteRows(
+  transaction: Transaction,
+  type: RecordType,
+  ids: readonly string[],
+): Promise<void> {
+  const table = RECORD_TABLES[type];
+  for (const chunk of splitIntoChunks(ids, ROWS_PER_STATEMENT)) {
+    await transaction.delete(table).where(inArray(table.id, chunk));
+  }
+}

@@ -1,0 +1,47 @@
+import path from 'node:path';
+
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from './viewports';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+const ANIMATION_DURATION_MS = 400;
+const FAILING_IMPACTS = ['serious', 'critical'];
+
+const VIEWPORTS = process.env.SCREENSHOTS_QUICK
+  ? [PHONE_VIEWPORT]
+  : [PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT];
+
+async function listAccessibilityViolations(page: Page): Promise<string[]> {
+  // Legacy mode skips the extra page that axe needs only for cross-origin frames.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact && FAILING_IMPACTS.includes(impact))
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
+}
+
+/**
+ * Saves the page's current state as `screenshots/<name>-<colour scheme>-<width>.png`. A serious
+ * accessibility violation fails the test at its end, so later screens are still captured.
+ */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of ['light', 'dark'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      const fileName = `${name}-${colorScheme}-${viewport.width}.png`;
+      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
+      if (viewport === PHONE_VIEWPORT) {
+        const violations = await listAccessibilityViolations(page);
+        expect.soft(violations, `Accessibility violations in ${fileName}`).toEqual([]);
+      }
+    }
+  }
+  await page.setViewportSize(PHONE_VIEWPORT);
+  await page.emulateMedia({ colorScheme: 'light' });
+}

@@ -7,6 +7,30 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+jest.mock('expo-localization', () => {
+  const localization = jest.requireActual('expo-localization');
+  const locales = [
+    {
+      ...localization.getLocales()[0],
+      languageTag: 'en-GB',
+      languageCode: 'en',
+      regionCode: 'GB',
+      measurementSystem: 'uk',
+      decimalSeparator: '.',
+      digitGroupingSeparator: ',',
+    },
+  ];
+  return {
+    ...localization,
+    getLocales: jest.fn(() => locales),
+    useLocales: jest.fn(() => locales),
+  };
+});
+
 // Jest has no layout engine, and FlashList renders no rows until it has measured its viewport.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

@@ -1,8 +1,9 @@
+import type { Transaction } from '../../db/database';
 import { callApi } from '../api/callApi';
 import { deleteCredentials, readCredentials } from '../api/credentials';
 import { refreshEntitlement } from '../billing/entitlement';
 import type { SyncServices } from '../sync/syncServices';
-import { updateSyncState } from '../sync/syncState';
+import { readSyncState, updateSyncState } from '../sync/syncState';
 
 /**
  * Keeps the device's records and works offline. Once it resolves, no sync response that is still
@@ -22,4 +23,17 @@ export async function discardCredentials(services: SyncServices): Promise<void> 
   // Not awaited, so a slow server cannot delay sign-out. A token that is not revoked expires.
   void callApi(services, (client) => client.POST('/auth/logout'), { token: credentials.token });
   await refreshEntitlement(services);
+}
+
+/** Signs out after a 401, and keeps the address so that the user can be asked to sign in again. */
+export async function expireSession(transaction: Transaction): Promise<void> {
+  const { session } = await readSyncState(transaction);
+  if (session)
+    await updateSyncState(transaction, { session: null, expiredSessionEmail: session.email });
+}
+
+/** The iOS keychain outlives a reinstall, and its token would still give the account's Pro. */
+export async function discardOrphanedCredentials(services: SyncServices): Promise<void> {
+  const { session } = await services.database.read(readSyncState);
+  if (!session) await discardCredentials(services);
 }

@@ -33,14 +33,17 @@ const syncStateSchema = z.object({
   lastSyncAt: z.string().nullable(),
 });
 
-export type Account = z.infer<typeof accountSchema>;
 export type SyncState = z.infer<typeof syncStateSchema>;
+export type Session = NonNullable<SyncState['session']>;
 
 /** Makes the next sync pull every record again. */
 export const CURSOR_RESET = {
   cursor: null,
   restoreProgress: { receivedCount: 0, totalCount: 0 },
 } satisfies Partial<SyncState>;
+
+/** The server no longer holds what it acknowledged. The user decides whether to upload it again. */
+export const PAUSE = { isPaused: true, lastSyncAt: null } satisfies Partial<SyncState>;
 
 export const INITIAL_SYNC_STATE: SyncState = {
   session: null,

@@ -1,0 +1,150 @@
+import type { Connection, Transaction } from '../../db/database';
+import { deleteRecords, saveRecords } from '../../db/recordWrites';
+import { findProfile } from '../../db/repositories/profiles';
+import { findVersions, writeServerRecords } from '../../db/repositories/recordVersions';
+import { listTargetSets } from '../../db/repositories/targetSets';
+import { toLocalDate } from '../../domain/dates';
+import { createId, PROFILE_ID } from '../../domain/ids';
+import { profileSchema, type Profile } from '../../domain/records/profile';
+import type { TargetSet } from '../../domain/records/targetSet';
+import { parseSyncRecord, type SyncRecord } from './syncRecord';
+import type { SyncServices } from './syncServices';
+import { readSyncState, updateSyncState, type SyncState } from './syncState';
+
+/** A profile and its target sets, newest first. */
+export interface Setup {
+  profile: Profile;
+  targetSets: TargetSet[];
+}
+
+export type SetupSource = 'device' | 'account';
+
+export type SetupConflict = Record<SetupSource, Setup>;
+
+function parseProfile(syncRecord: SyncRecord): Profile | undefined {
+  return profileSchema.safeParse({ ...syncRecord.data, id: syncRecord.id }).data;
+}
+
+/** Returns the pulled profile if adopting it, or discarding it, has to wait for the user's choice. */
+export async function findConflictingProfile(
+  connection: Connection,
+  state: SyncState,
+  pulledRecords: readonly SyncRecord[],
+): Promise<SyncRecord | undefined> {
+  if (!state.isFirstRestore && !state.conflictingProfile) return undefined;
+  const pulledProfile = pulledRecords.find(
+    (record) => record.type === 'profile' && parseProfile(record),
+  );
+  const [localVersion] = await findVersions(connection, 'profile', [PROFILE_ID]);
+  return localVersion?.isDirty && !localVersion.deleted ? pulledProfile : undefined;
+}
+
+/** Target sets are not pushed during a conflict, so the dirty ones are the device's own. */
+export async function readSetupConflict(
+  connection: Connection,
+  conflictingProfile: SyncRecord | null,
+): Promise<SetupConflict | null> {
+  const accountProfile = conflictingProfile && parseProfile(conflictingProfile);
+  const deviceProfile = accountProfile && (await findProfile(connection));
+  if (!accountProfile || !deviceProfile) return null;
+
+  const targetSets = await listTargetSets(connection);
+  const versions = await findVersions(
+    connection,
+    'targetSet',
+    targetSets.map(({ id }) => id),
+  );
+  const dirtyIds = new Set(versions.filter(({ isDirty }) => isDirty).map(({ id }) => id));
+  return {
+    device: { profile: deviceProfile, targetSets: targetSets.filter(({ id }) => dirtyIds.has(id)) },
+    account: {
+      profile: accountProfile,
+      targetSets: targetSets.filter(({ id }) => !dirtyIds.has(id)),
+    },
+  };
+}
+
+async function overwriteProfile(
+  transaction: Transaction,
+  accountProfile: SyncRecord,
+): Promise<void> {
+  const serverRecord = parseSyncRecord(accountProfile);
+  if (serverRecord) await writeServerRecords(transaction, 'profile', [serverRecord]);
+}
+
+/**
+ * Adopts the account's profile when there is nothing to choose, as after restoring a backup file
+ * of the same diary. Returns the profile that still conflicts, or null.
+ */
+export async function resolveIdenticalSetups(
+  transaction: Transaction,
+  conflictingProfile: SyncRecord | null,
+): Promise<SyncRecord | null> {
+  if (!conflictingProfile) return null;
+  const conflict = await readSetupConflict(transaction, conflictingProfile);
+  const hasDifference =
+    conflict &&
+    (conflict.device.targetSets.length > 0 ||
+      JSON.stringify(profileSchema.parse(conflict.device.profile)) !==
+        JSON.stringify(conflict.account.profile));
+  if (hasDifference) return conflictingProfile;
+  await overwriteProfile(transaction, conflictingProfile);
+  return null;
+}
+
+/** The device's sets from before the account's first one stay, as the history of those days. */
+async function keepAccountTargets(
+  transaction: Transaction,
+  { device, account }: SetupConflict,
+): Promise<void> {
+  const firstAccountSet = account.targetSets.at(-1);
+  if (!firstAccountSet) return;
+  const overlappingSets = device.targetSets.filter(
+    ({ effectiveFrom }) => effectiveFrom >= firstAccountSet.effectiveFrom,
+  );
+  await deleteRecords(
+    transaction,
+    'targetSet',
+    overlappingSets.map(({ id }) => id),
+  );
+}
+
+/** The account's sets stay as history. If one of them is the newest, the device's applies from today. */
+async function keepDeviceTargets(
+  transaction: Transaction,
+  { device }: SetupConflict,
+): Promise<void> {
+  const [deviceSet] = device.targetSets;
+  const [newestSet] = await listTargetSets(transaction);
+  if (!deviceSet || deviceSet.id === newestSet?.id) return;
+  const { startedAt } = transaction;
+  await saveRecords(transaction, 'targetSet', [
+    {
+      ...deviceSet,
+      id: createId(),
+      effectiveFrom: toLocalDate(startedAt),
+      createdAt: startedAt.toISOString(),
+    },
+  ]);
+}
+
+export function resolveSetupConflict(
+  { database }: Pick<SyncServices, 'database'>,
+  source: SetupSource,
+): Promise<void> {
+  return database.write(async (transaction) => {
+    const { conflictingProfile } = await readSyncState(transaction);
+    const conflict = await readSetupConflict(transaction, conflictingProfile);
+    if (!conflictingProfile || !conflict) return;
+
+    // Also when the device's profile is kept: saving it then gives a later `updatedAt` than this.
+    await overwriteProfile(transaction, conflictingProfile);
+    if (source === 'account') {
+      await keepAccountTargets(transaction, conflict);
+    } else {
+      await saveRecords(transaction, 'profile', [conflict.device.profile]);
+      await keepDeviceTargets(transaction, conflict);
+    }
+    await updateSyncState(transaction, { conflictingProfile: null });
+  });
+}

@@ -1,0 +1,87 @@
+import { MAX_WEIGHT_KG } from '../../domain/limits';
+import { KJ_PER_KCAL } from '../../domain/nutrition';
+import { convertFromKg } from '../../domain/units';
+import { parseDecimal } from '../../utils/parseDecimal';
+import type { DecimalSeparator, ImportQuestion } from './importTypes';
+import type { Table } from './readTable';
+
+export const MAX_ROW_KCAL = 20_000;
+export const MAX_ROW_NUTRIENT_GRAMS = 2000;
+export const GRAM_FIELDS = ['protein', 'carbs', 'fat', 'fibre', 'sugar'] as const;
+
+const NUMBER_AND_SUFFIX = /^([-+−]?[\d.,]+(?:[\s'’]\d{3}[\d.,]*)*)\s*(.*)$/;
+
+/** Splits "4.00 medium" into "4.00" and "medium". Both are empty unless a number comes first. */
+export function splitNumberCell(cell: string): { numberText: string; suffix: string } {
+  const [, numberText = '', suffix = ''] = NUMBER_AND_SUFFIX.exec(cell) ?? [];
+  return { numberText, suffix };
+}
+
+function listMaxValues({ columns }: Table) {
+  const maxWeight = convertFromKg(MAX_WEIGHT_KG, 'lb');
+  return [
+    ['kcal', MAX_ROW_KCAL * (columns.kcal?.unit === 'kj' ? KJ_PER_KCAL : 1)] as const,
+    [columns.metric ? 'quantity' : 'weight', maxWeight] as const,
+    ...GRAM_FIELDS.map((field) => [field, MAX_ROW_NUTRIENT_GRAMS] as const),
+  ];
+}
+
+interface SeparatorEvidence {
+  /** The decimal separators of the cells that have only one plausible reading. */
+  separators: Set<DecimalSeparator>;
+  /** True when one of those cells has three or more decimals. */
+  hasLongFraction: boolean;
+  /** The first cell such as "1,320", which is plausible both as 1320 and as 1.32. */
+  ambiguousCell: string | null;
+}
+
+function collectEvidence(table: Table): SeparatorEvidence {
+  const evidence: SeparatorEvidence = {
+    separators: new Set(),
+    hasLongFraction: false,
+    ambiguousCell: null,
+  };
+  const maxValues = listMaxValues(table);
+  for (const { cells } of table.rows) {
+    const isOtherMetric = cells.metric !== undefined && !isWeightMetric(cells.metric);
+    if (isOtherMetric) continue;
+    for (const [field, maxValue] of maxValues) {
+      const { numberText } = splitNumberCell(cells[field] ?? '');
+      const [, mark, fraction = ''] = /([.,])(\d+)$/.exec(numberText) ?? [];
+      if (mark !== '.' && mark !== ',') continue;
+      const asFraction = parseDecimal(numberText, mark);
+      if (asFraction === null) continue;
+      const asThousands = parseDecimal(numberText, mark === '.' ? ',' : '.');
+      if (asThousands !== null && asThousands !== asFraction && asThousands <= maxValue) {
+        evidence.ambiguousCell ??= numberText;
+      } else {
+        evidence.separators.add(mark);
+        evidence.hasLongFraction ||= fraction.length >= 3;
+      }
+    }
+  }
+  return evidence;
+}
+
+/** Cronometer appends the device to the metric, as in "Weight (Garmin)". */
+export function isWeightMetric(metric: string): boolean {
+  return /^weight\s*(\(.*\))?$/i.test(metric);
+}
+
+/** Decides the separator for the whole file from its cells, or from `answer` if they allow both. */
+export function resolveDecimalSeparator(
+  table: Table,
+  answer: DecimalSeparator | undefined,
+): DecimalSeparator | ImportQuestion {
+  const { separators, hasLongFraction, ambiguousCell } = collectEvidence(table);
+  const [separator] = separators;
+  if (!ambiguousCell) return separator ?? '.';
+
+  if (separator && separators.size === 1) {
+    // "2.150" among cells with at most two decimals may still mean 2150.
+    if (!ambiguousCell.includes(separator) || hasLongFraction) return separator;
+  }
+  // Software that writes decimal commas does not separate its cells with commas.
+  if (!separator && table.delimiter === ',' && ambiguousCell.includes(',')) return '.';
+  return answer ?? { status: 'ambiguous', option: 'decimalSeparator', example: ambiguousCell };
+}

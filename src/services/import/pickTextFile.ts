@@ -1,0 +1,32 @@
+import type { Services } from '../services';
+import { detectProblemByName } from './detectFileProblem';
+
+export const MAX_FILE_MEGABYTES = 50;
+const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
+
+export interface TextFile {
+  status: 'read';
+  name: string;
+  text: string;
+}
+
+export interface PickFailure {
+  status: 'failed';
+  problem: 'tooLarge' | 'unreadable' | 'zip' | 'spreadsheet';
+}
+
+/** Resolves to null when the user cancels. An oversized file is refused before it is read. */
+export async function pickTextFile({
+  files,
+}: Pick<Services, 'files'>): Promise<TextFile | PickFailure | null> {
+  const file = await files.pickFile();
+  if (!file) return null;
+  const problem = detectProblemByName(file.name);
+  if (problem) return { status: 'failed', problem };
+  if (file.sizeBytes > MAX_FILE_BYTES) return { status: 'failed', problem: 'tooLarge' };
+  try {
+    return { status: 'read', name: file.name, text: await file.readText() };
+  } catch {
+    return { status: 'failed', problem: 'unreadable' };
+  }
+}

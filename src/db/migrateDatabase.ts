@@ -13,5 +13,7 @@ export function migrateDatabase(
 ): Promise<void> {
   // The migrator opens its own transaction. It is typed for the synchronous driver, and uses only
   // the dialect and session that the proxy driver also has.
-  return database.read((connection) => migrate(connection as MigratorDatabase, migrations));
+  return database.read((connection) =>
+    migrate(connection as unknown as MigratorDatabase, migrations),
+  );
 }

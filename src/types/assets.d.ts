@@ -2,3 +2,8 @@ declare module '*.sql' {
   const sql: string;
   export default sql;
 }
+
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}

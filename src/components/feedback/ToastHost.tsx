@@ -1,0 +1,61 @@
+import { makeStyles } from '@rneui/themed';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+
+import { getText } from '../../localization/text';
+import { MIN_TOUCH_TARGET, radii } from '../../theme/tokens';
+import { Row } from '../base/Stack';
+import { Text } from '../base/Text';
+import { Touchable } from '../base/Touchable';
+import type { ToastProps } from './toasts';
+
+/** Clears the tab bar with the docked search bar, and every screen's footer. */
+const BOTTOM_OFFSET = 132;
+
+function ToastMessage({ message, onUndo }: ToastProps & { message?: string }) {
+  const styles = useStyles();
+  return (
+    <Row role="status" gap="sm" style={styles.toast}>
+      <Text color="onInverseSurface" numberOfLines={2} style={styles.message}>
+        {message}
+      </Text>
+      {onUndo && (
+        <Touchable onPress={onUndo} style={styles.undo}>
+          <Text variant="bodyStrong" color="onInverseSurface">
+            {getText('common.undo')}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const TOAST_CONFIG = {
+  message: ({ isVisible, text1, props }: ToastConfigParams<ToastProps>) =>
+    isVisible && <ToastMessage message={text1} onUndo={props.onUndo} />,
+};
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="message"
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ colors, spacing }) => ({
+  toast: {
+    alignSelf: 'stretch',
+    minHeight: 48,
+    marginHorizontal: spacing.lg,
+    paddingLeft: spacing.lg,
+    borderRadius: radii.control,
+    backgroundColor: colors.inverseSurface,
+  },
+  message: { flex: 1, marginVertical: spacing.sm, marginRight: spacing.sm },
+  undo: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: spacing.lg },
+}));

@@ -1,0 +1,38 @@
+import type { Amount, AmountUnit } from '../domain/amounts';
+import type { Food } from '../domain/records/food';
+import { appendUnit, formatKcal, formatNumber } from './formatNumbers';
+import { getText } from './text';
+
+/** "150 g", "2 servings", "1 medium" or "2 × slice". */
+export function formatAmount({ quantity, unit, servingName }: Amount): string {
+  if (unit !== 'serving') return appendUnit(formatNumber(quantity, 1), unit);
+  const values = { count: quantity, quantity: formatNumber(quantity, 2) };
+  return servingName
+    ? getText('units.portionCount', { ...values, name: servingName })
+    : getText('units.servingCount', values);
+}
+
+/** "g", "serving" or the portion's name. */
+export function formatUnitName({ unit, servingName }: AmountUnit): string {
+  return servingName ?? getText(`units.${unit}`);
+}
+
+/** "g", "serving (170 g)" or "medium (118 g)". */
+export function formatUnitWithSize(amountUnit: AmountUnit): string {
+  const { servingSize, basis } = amountUnit;
+  const name = formatUnitName(amountUnit);
+  if (servingSize === null || basis === null) return name;
+  return `${name} (${appendUnit(formatNumber(servingSize, servingSize < 10 ? 1 : 0), basis)})`;
+}
+
+export function formatKcalPer100({ kcal100, basis }: Pick<Food, 'kcal100' | 'basis'>): string {
+  return getText('nutrients.per100', {
+    kcal: formatKcal(kcal100),
+    unit: getText(`units.${basis}`),
+  });
+}
+
+/** Joins the parts of a caption with a middle dot and skips the empty ones. */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,42 @@
+import { sql } from 'drizzle-orm';
+
+import type { Database, Transaction } from '../../src/db/database';
+import { saveRecords } from '../../src/db/recordWrites';
+import type { LocalDate } from '../../src/domain/dates';
+import { RECORD_TYPES } from '../../src/domain/records/recordTypes';
+import { createFlatSample, createOnboardedSample } from './basicSamples';
+import { createExtremesSample } from './extremesSample';
+import { createFiveYearSample, createRealisticSample } from './realisticSample';
+import type { SampleName } from './sampleNames';
+import type { Sample } from './sampleRecords';
+
+const SAMPLE_FACTORIES: Record<SampleName, (today: LocalDate) => Sample> = {
+  fresh: () => ({}),
+  onboarded: createOnboardedSample,
+  flat21: createFlatSample,
+  week1: (today) => createRealisticSample(today, 7),
+  weeks12: (today) => createRealisticSample(today, 12 * 7),
+  years5: createFiveYearSample,
+  extremes: createExtremesSample,
+};
+
+async function deleteAllRows(transaction: Transaction): Promise<void> {
+  const tables = await transaction.values<[string]>(
+    sql`select name from sqlite_master
+        where type = 'table' and name not like 'sqlite%' and name != '__drizzle_migrations'`,
+  );
+  for (const [name] of tables) await transaction.run(sql`delete from ${sql.identifier(name)}`);
+}
+
+/** Replaces everything in a migrated `database`. The same arguments give the same records. */
+export async function loadSampleData(
+  database: Database,
+  name: SampleName,
+  today: LocalDate,
+): Promise<void> {
+  const sample = SAMPLE_FACTORIES[name](today);
+  await database.write(async (transaction) => {
+    await deleteAllRows(transaction);
+    for (const type of RECORD_TYPES) await saveRecords(transaction, type, sample[type] ?? []);
+  });
+}

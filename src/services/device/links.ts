@@ -1,0 +1,4 @@
+export interface Links {
+  openUrl(url: string): Promise<void>;
+  openSystemSettings(): Promise<void>;
+}

@@ -64,6 +64,12 @@ module.exports = defineConfig([
     extends: [typescriptEslint.configs.recommended],
     rules: {
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      // Libraries are typed by augmenting their namespaces and interfaces.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
+      '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
       // These rules parse node_modules, which is slow, to find what the compiler already reports.
       'import/export': 'off',
       'import/namespace': 'off',
@@ -81,6 +87,10 @@ module.exports = defineConfig([
     extends: [typescriptEslint.configs.recommendedTypeCheckedOnly],
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
     rules: {
+      // `async` without `await` is the plain way to implement an asynchronous interface.
+      '@typescript-eslint/require-await': 'off',
+      // Services are objects of closures, so their methods do not use `this`.
+      '@typescript-eslint/unbound-method': 'off',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: [...layerZones, releaseZone] }],
     },

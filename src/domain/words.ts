@@ -26,7 +26,6 @@ const IRREGULAR_STEMS = new Map([
   ['halves', 'half'],
   ['chile', 'chili'],
   ['chiles', 'chili'],
-  ['chilies', 'chili'],
   ['chilli', 'chili'],
   ['chillies', 'chili'],
   ['doughnut', 'donut'],
@@ -38,10 +37,12 @@ const IRREGULAR_STEMS = new Map([
   ['omelettes', 'omelet'],
   ['pitta', 'pita'],
   ['pittas', 'pita'],
-  ['whisky', 'whiskey'],
+  ['whiskey', 'whiski'],
   ['yoghurt', 'yogurt'],
   ['yoghurts', 'yogurt'],
 ]);
+const IRREGULAR_WORDS = [...IRREGULAR_STEMS.keys()];
+const SUFFIX_WITH_OPTIONAL_E = /(?:ch|sh|ss|x|o|i)e$/;
 
 function removeAccents(text: string): string {
   return text
@@ -59,7 +60,7 @@ export function splitIntoWords(text: string): string[] {
 
 /**
  * Maps the English singular and plural of `word` to one key. The key need not be a word:
- * "cookie" and "cookies" both give "cooky".
+ * "berry" and "berries" both give "berri", which a partly typed plural is a prefix of.
  */
 export function getStem(word: string): string {
   const irregularStem = IRREGULAR_STEMS.get(word);
@@ -67,9 +68,14 @@ export function getStem(word: string): string {
 
   const isPlural = word.length > 3 && word.endsWith('s') && !word.endsWith('ss');
   const singular = isPlural ? word.slice(0, -1) : word;
-  if (singular.length <= 3 || !singular.endsWith('e')) return singular;
-  if (singular.endsWith('ie')) return `${singular.slice(0, -2)}y`;
-  return /(ch|sh|ss|x|o)e$/.test(singular) ? singular.slice(0, -1) : singular;
+  if (singular.length <= 3) return singular;
+  if (singular.endsWith('y')) return `${singular.slice(0, -1)}i`;
+  return SUFFIX_WITH_OPTIONAL_E.test(singular) ? singular.slice(0, -1) : singular;
+}
+
+/** Returns the stems that a word starting with `prefix` can have without starting with it. */
+export function listIrregularStems(prefix: string): string[] {
+  return IRREGULAR_WORDS.filter((word) => word.startsWith(prefix)).map(getStem);
 }
 
 export function splitIntoStems(text: string): string[] {

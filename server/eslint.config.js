@@ -3,7 +3,7 @@ import { defineConfig } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
 export default defineConfig(
-  { ignores: ['dist'] },
+  { ignores: ['dist', 'dist-test-*'] },
   eslint.configs.recommended,
   tseslint.configs.strict,
   { rules: { eqeqeq: 'error', 'max-lines': ['error', 300] } },
@@ -17,6 +17,11 @@ export default defineConfig(
   {
     // Express recognises an error handler by its four parameters, used or not.
     rules: { '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }] },
+  },
+  {
+    // Vitest reads a fixture's dependencies from its destructuring pattern, even an empty one.
+    files: ['test/support/fixtures.ts'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
   {
     files: ['src/**/*.ts'],

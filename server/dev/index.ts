@@ -8,7 +8,12 @@ import { runMain, waitForShutdownSignal } from '../src/process.js';
 import { createDevDependencies, RELAXED_SIGN_IN_LIMITS } from './dependencies.js';
 import { createDevApp } from './devApp.js';
 import { createFakeMailer } from './fakeMailer.js';
-import { createTemporaryDatabase, getDevDatabaseUrl, prepareDatabase } from './localDatabase.js';
+import {
+  createTemporaryDatabase,
+  getDatabaseName,
+  getDevDatabaseUrl,
+  prepareDatabase,
+} from './localDatabase.js';
 
 const devConfigSchema = databaseConfigSchema.extend({ PORT: portSchema });
 
@@ -32,8 +37,9 @@ await runMain('The dev server cannot start', async () => {
   if (!temporaryDatabase) {
     await prepareDatabase(config.DATABASE_URL).catch(throwDatabaseSetupError);
   }
+  const databaseUrl = temporaryDatabase?.url ?? config.DATABASE_URL;
   const dependencies = {
-    ...createDevDependencies(temporaryDatabase?.url ?? config.DATABASE_URL, createLogger('warn')),
+    ...createDevDependencies(databaseUrl, createLogger('warn')),
     mailer: createFakeMailer(({ email, code }) =>
       console.log(`Sign-in code for ${email}: ${code}`),
     ),
@@ -42,7 +48,10 @@ await runMain('The dev server cannot start', async () => {
 
   try {
     const server = await startHttpServer(createDevApp(dependencies), config.PORT);
-    console.log(`Dev server listening on http://127.0.0.1:${server.port}`);
+    const databaseName = getDatabaseName(databaseUrl);
+    console.log(
+      `Dev server with database ${databaseName} listening on http://127.0.0.1:${server.port}`,
+    );
     await shutdownSignal;
     await server.close();
   } finally {

@@ -1,12 +1,11 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
+import { createServer, type RequestListener, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 /** Longer than the slowest route, the estimate at 25 s. */
 const SHUTDOWN_TIMEOUT_MS = 28_000;
 /** Longer than the usual 60 s of a load balancer, which would otherwise reuse a closed socket. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
-const IDLE_CONNECTION_POLL_INTERVAL_MS = 50;
 
 export interface HttpServer {
   port: number;
@@ -18,20 +17,34 @@ export async function startHttpServer(
   listener: RequestListener,
   port: number,
 ): Promise<HttpServer> {
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, listener);
-  await once(server.listen(port), 'listening');
+  const pendingResponses = new Set<ServerResponse>();
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, (request, response) => {
+    pendingResponses.add(response);
+    response.once('close', () => {
+      pendingResponses.delete(response);
+      closeConnectionsIfDrained();
+    });
+    if (!server.listening) {
+      response.setHeader('Connection', 'close');
+    }
+    listener(request, response);
+  });
+
+  /** server.close() alone waits for connections that were busy, or have never sent a request. */
+  function closeConnectionsIfDrained(): void {
+    if (!server.listening && pendingResponses.size === 0) {
+      server.closeAllConnections();
+    }
+  }
 
   async function close(): Promise<void> {
-    // server.close() leaves a keep-alive connection open if it is busy at that moment.
-    const pollTimer = setInterval(
-      () => server.closeIdleConnections(),
-      IDLE_CONNECTION_POLL_INTERVAL_MS,
-    );
+    const closeEvent = once(server.close(), 'close');
     const timeoutTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-    await once(server.close(), 'close');
-    clearInterval(pollTimer);
+    closeConnectionsIfDrained();
+    await closeEvent;
     clearTimeout(timeoutTimer);
   }
 
+  await once(server.listen(port), 'listening');
   return { port: (server.address() as AddressInfo).port, close };
 }

@@ -4,7 +4,7 @@ import { formatIssues } from '../http/validation.js';
 import { DATA_SCHEMA_BY_TYPE, type RecordType } from './recordData.js';
 import { recordHeaderSchema } from './schemas.js';
 
-/** Unknown fields are otherwise unbounded. The largest recipe the app can make is under half. */
+/** Unknown fields are otherwise unbounded. A recipe of 100 ingredients needs at most half. */
 const MAX_DATA_BYTES = 256 * KIBIBYTE;
 /** Far deeper JSON overflows the stack of JSON.stringify and of PostgreSQL's parser. */
 const MAX_DATA_DEPTH = 64;

@@ -37,6 +37,7 @@ export function createDatabase(executeSql: ExecuteSql, getNow: () => Date): Data
       // Drizzle expects the row itself, or undefined, for `get`.
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
+    undefined,
     { casing: 'snake_case' },
   );
 

@@ -1,0 +1,14 @@
+import { eq, sql } from 'drizzle-orm';
+
+import type { StockedFood } from '../../domain/pantry';
+import type { Connection } from '../database';
+import { foods, pantryItems } from '../schema/records';
+
+/** Omits an item whose food has not arrived by sync yet. */
+export function listStockedFoods(connection: Connection): Promise<StockedFood[]> {
+  return connection
+    .select({ food: foods, pantryItem: pantryItems })
+    .from(pantryItems)
+    .innerJoin(foods, eq(foods.id, pantryItems.foodId))
+    .orderBy(sql`${foods.name} collate nocase`);
+}

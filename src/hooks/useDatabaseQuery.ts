@@ -13,6 +13,8 @@ interface DatabaseQuery<Result> {
   read: (connection: Connection) => Promise<Result>;
   /** Returns the previous key's result while a new key loads, so that paging does not flicker. */
   keepsPreviousResult?: boolean;
+  /** While false, the last result stays and the next read waits, as on a hidden tab. */
+  isEnabled?: boolean;
 }
 
 /** Returns undefined until the first result. A failed read is thrown to the error boundary. */
@@ -23,6 +25,7 @@ export function useDatabaseQuery<Result>(query: DatabaseQuery<Result>): Result |
     queryFn: () => database.read(query.read),
     meta: { tableNames: query.tables.map(getTableName) },
     placeholderData: query.keepsPreviousResult ? keepPreviousData : undefined,
+    enabled: query.isEnabled,
     throwOnError: true,
   }).data;
 }

@@ -1,6 +1,6 @@
 import { Input } from '@rneui/base';
 import { makeStyles } from '@rneui/themed';
-import { useState, type ComponentProps } from 'react';
+import { useState } from 'react';
 import type { StyleProp, TextInputProps, ViewStyle } from 'react-native';
 
 import { radii, typography } from '../../theme/tokens';
@@ -17,7 +17,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** Shares the width of its row with the other flexible fields. */
   isFlexible?: boolean;
   style?: StyleProp<ViewStyle>;
-  ref?: ComponentProps<typeof Input>['ref'];
+  /** Receives the input, so that a form can focus its first invalid field. */
+  ref?: (input: { focus(): void } | null) => void;
 }
 
 export function FieldError({ message }: { message: string | undefined }) {

@@ -1,0 +1,40 @@
+import { act, render, waitFor } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { App } from '../../App';
+import { saveRecords } from '../../src/db/recordWrites';
+import { navigationRef } from '../../src/navigation/navigationRef';
+import { buildProfile, buildTargetSet } from './builders';
+import { createTestServices } from './createTestServices';
+
+/** Test services with a profile and a target of 2,100 kcal, so the app starts on Today. */
+export async function createOnboardedServices(overrides = {}) {
+  const services = await createTestServices(overrides);
+  await services.database.write(async (transaction) => {
+    await saveRecords(transaction, 'profile', [buildProfile()]);
+    await saveRecords(transaction, 'targetSet', [buildTargetSet({ kcal: 2100 })]);
+  });
+  return services;
+}
+
+export function mountApp(services) {
+  return render(
+    <SafeAreaProvider>
+      <App services={services} />
+    </SafeAreaProvider>,
+  );
+}
+
+export async function renderApp(services) {
+  const result = mountApp(services);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  return result;
+}
+
+export async function openScreen(routeName, params = undefined) {
+  await act(async () => navigationRef.navigate(routeName, params));
+}
+
+export function openTab(tabName) {
+  return openScreen('Tabs', { screen: tabName });
+}

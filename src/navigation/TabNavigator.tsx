@@ -1,0 +1,76 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { makeStyles } from '@rneui/themed';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, type IconName } from '../components/base/Icon';
+import { ScreenErrorBoundary } from '../components/feedback/ScreenErrorBoundary';
+import { getText, type TextKey } from '../localization/text';
+import { typography } from '../theme/tokens';
+import { useColors } from '../theme/useColors';
+import { AREAS } from './areas/areas';
+import { coachArea } from './areas/coach.screens';
+import type { TabParams } from './routes';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const TAB_BAR_HEIGHT = 56;
+
+const TABS: Record<keyof TabParams, { label: TextKey; icon: IconName; focusedIcon: IconName }> = {
+  Today: { label: 'tabs.today', icon: 'calendar-outline', focusedIcon: 'calendar' },
+  Recipes: { label: 'tabs.recipes', icon: 'restaurant-outline', focusedIcon: 'restaurant' },
+  Weight: { label: 'tabs.weight', icon: 'analytics-outline', focusedIcon: 'analytics' },
+  Coach: { label: 'tabs.coach', icon: 'compass-outline', focusedIcon: 'compass' },
+  Settings: { label: 'tabs.settings', icon: 'settings-outline', focusedIcon: 'settings' },
+};
+
+const useHasCoachBadge = coachArea.useHasCoachBadge ?? (() => false);
+
+export function TabNavigator() {
+  const styles = useStyles();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const hasCoachBadge = useHasCoachBadge();
+
+  return (
+    <Tab.Navigator
+      screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+      screenOptions={({ route }) => {
+        const { label, icon, focusedIcon } = TABS[route.name];
+        return {
+          headerShown: false,
+          title: getText(label),
+          tabBarIcon: ({ focused }) => (
+            <Icon
+              name={focused ? focusedIcon : icon}
+              size={24}
+              color={focused ? 'primary' : 'textSecondary'}
+            />
+          ),
+          tabBarBadge: route.name === 'Coach' && hasCoachBadge ? 1 : undefined,
+          tabBarBadgeStyle: styles.badge,
+          tabBarActiveTintColor: colors.primary,
+          tabBarInactiveTintColor: colors.textSecondary,
+          tabBarAllowFontScaling: false,
+          tabBarLabelStyle: styles.label,
+          tabBarStyle: [styles.tabBar, { height: TAB_BAR_HEIGHT + insets.bottom }],
+        };
+      }}
+    >
+      {(Object.keys(TABS) as (keyof TabParams)[]).map((name) => {
+        const component = AREAS.find((area) => area.tabs?.[name])?.tabs?.[name];
+        return component && <Tab.Screen key={name} name={name} component={component} />;
+      })}
+    </Tab.Navigator>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  tabBar: { backgroundColor: colors.surface, borderTopWidth: 0, elevation: 0 },
+  label: { ...typography.badge, fontWeight: 'normal' },
+  badge: {
+    backgroundColor: colors.primary,
+    color: colors.onPrimary,
+    fontFamily: typography.badge.fontFamily,
+    fontSize: 11,
+  },
+}));

@@ -1,0 +1,3 @@
+export type CoachParams = {
+  Trends: undefined;
+};

@@ -1,0 +1,5 @@
+export type DataParams = {
+  YourData: undefined;
+  Restore: undefined;
+  Import: undefined;
+};

@@ -15,7 +15,7 @@ const querySchema = z.object({
   camera: z.enum(CAMERA_MODES).optional(),
   products: z.enum(PRODUCT_MODES).optional(),
   apiUrl: z.union([z.literal('none'), z.url({ protocol: /^https?$/ })]).optional(),
-  panel: z.literal('hidden').optional(),
+  panel: z.enum(['hidden', 'visible']).optional(),
   insets: z.stringbool().optional(),
 });
 

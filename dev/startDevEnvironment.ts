@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { migrateDatabase } from '../src/db/migrateDatabase';
+import { deleteCredentials } from '../src/services/api/credentials';
 import { getToday, type Clock } from '../src/services/clock';
 import type { Network } from '../src/services/device/network';
 import { createSettableNetwork } from '../src/services/device/settableNetwork';
@@ -59,7 +60,7 @@ export async function startDevEnvironment(host: Host): Promise<DevEnvironment> {
   if (options.sample) {
     await migrateDatabase(database);
     await loadSampleData(database, options.sample, getToday(clock));
-    await host.clearSecureStore();
+    await deleteCredentials(secureStore);
     await billing.setMode('free');
   }
   await updateOptions(options);

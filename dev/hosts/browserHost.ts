@@ -45,7 +45,6 @@ export function createBrowserHost(): Host {
       url.search = query;
       history.replaceState(history.state, '', url);
     },
-    clearSecureStore: async () => localStorage.clear(),
     reloadApp: () => location.reload(),
 
     createServices(clock, getOptions) {

@@ -8,7 +8,6 @@ export interface Host {
   serverHostname: string;
   readQuery(): Promise<string>;
   writeQuery(query: string): Promise<void>;
-  clearSecureStore(): Promise<void>;
   reloadApp(): void;
   createServices(clock: Clock, getOptions: () => DevOptions): Omit<Services, 'apiUrl' | 'billing'>;
 }

@@ -12,7 +12,6 @@ export function createPhoneHost(): Host {
     serverHostname: new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`).hostname,
     readQuery: async () => (await phoneSecureStore.getItem(QUERY_KEY)) ?? '',
     writeQuery: (query) => phoneSecureStore.setItem(QUERY_KEY, query),
-    clearSecureStore: async () => undefined,
     reloadApp: () => void reloadAppAsync(),
     createServices: (clock) => createPhoneServices({ clock, apiUrl: null }),
   };

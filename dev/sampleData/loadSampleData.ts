@@ -1,6 +1,5 @@
-import { sql } from 'drizzle-orm';
-
-import type { Database, Transaction } from '../../src/db/database';
+import type { Database } from '../../src/db/database';
+import { deleteAllRows } from '../../src/db/deleteAllRows';
 import { saveRecords } from '../../src/db/recordWrites';
 import type { LocalDate } from '../../src/domain/dates';
 import { RECORD_TYPES } from '../../src/domain/records/recordTypes';
@@ -19,14 +18,6 @@ const SAMPLE_FACTORIES: Record<SampleName, (today: LocalDate) => Sample> = {
   years5: createFiveYearSample,
   extremes: createExtremesSample,
 };
-
-async function deleteAllRows(transaction: Transaction): Promise<void> {
-  const tables = await transaction.values<[string]>(
-    sql`select name from sqlite_master
-        where type = 'table' and name not like 'sqlite%' and name != '__drizzle_migrations'`,
-  );
-  for (const [name] of tables) await transaction.run(sql`delete from ${sql.identifier(name)}`);
-}
 
 /** Replaces everything in a migrated `database`. The same arguments give the same records. */
 export async function loadSampleData(

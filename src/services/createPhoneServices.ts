@@ -28,6 +28,7 @@ export function createPhoneServices({
       clock,
       language: getLocales()[0].languageCode ?? 'en',
       appVersion: Constants.expoConfig?.version ?? 'unknown',
+      contactEmail: process.env.EXPO_PUBLIC_CONTACT_EMAIL,
     }),
     camera: createPhoneCamera(),
     DatePicker: PhoneDatePicker,

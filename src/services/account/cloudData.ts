@@ -38,7 +38,7 @@ export function resumeBackup({ database }: Pick<SyncServices, 'database'>): Prom
     await updateSyncState(transaction, {
       ...CURSOR_RESET,
       syncGeneration: null,
-      conflictingProfile: null,
+      heldProfile: null,
       isPaused: false,
     });
   });

@@ -1,5 +1,6 @@
 import type { Transaction } from '../../db/database';
 import { findVersions, writeServerRecords } from '../../db/repositories/recordVersions';
+import { preserveRestoredRecords } from '../../db/repositories/restoredRecords';
 import { RECORD_TYPES } from '../../domain/records/recordTypes';
 import { parseSyncRecord, type SyncRecord } from './syncRecord';
 
@@ -14,6 +15,9 @@ export async function adoptRecords(
   { rewritesUnchanged = false } = {},
 ): Promise<void> {
   const serverRecords = syncRecords.flatMap((syncRecord) => parseSyncRecord(syncRecord) ?? []);
+  const tombstones = serverRecords.map(({ version }) => version).filter(({ deleted }) => deleted);
+  await preserveRestoredRecords(transaction, tombstones);
+
   for (const type of RECORD_TYPES) {
     const recordsOfType = serverRecords.filter(({ version }) => version.type === type);
     if (recordsOfType.length === 0) continue;

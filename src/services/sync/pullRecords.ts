@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Transaction } from '../../db/database';
 import { adoptRecords } from './adoptRecords';
-import { findConflictingProfile, resolveIdenticalSetups } from './setupConflict';
+import { findProfileToHold, releaseHeldProfile } from './setupConflict';
 import { syncRecordSchema } from './syncRecord';
 import { SyncFailureError, type SendSyncRequest, type SyncRun } from './syncRun';
 import type { SyncState } from './syncState';
@@ -31,21 +31,19 @@ async function storePage(
   state: SyncState,
   page: Page,
 ): Promise<Partial<SyncState>> {
-  const heldProfile = await findConflictingProfile(transaction, state, page.records);
+  const profileToHold = findProfileToHold(state, page.records);
   await adoptRecords(
     transaction,
-    page.records.filter((record) => record !== heldProfile),
+    page.records.filter((record) => record !== profileToHold),
     { rewritesUnchanged: state.restoreProgress !== null },
   );
-  const conflictingProfile = heldProfile ?? state.conflictingProfile;
+  const heldProfile = profileToHold ?? state.heldProfile;
   return {
     cursor: page.nextSince,
     syncGeneration: page.syncGeneration,
     restoreProgress: getRestoreProgress(state, page),
     isFirstRestore: state.isFirstRestore && page.hasMore,
-    conflictingProfile: page.hasMore
-      ? conflictingProfile
-      : await resolveIdenticalSetups(transaction, conflictingProfile),
+    heldProfile: page.hasMore ? heldProfile : await releaseHeldProfile(transaction, heldProfile),
   };
 }
 

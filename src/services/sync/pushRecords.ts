@@ -36,7 +36,7 @@ interface Push {
 
 export function listPushableTypes(state: SyncState, includesProTypes: boolean): RecordType[] {
   return RECORD_TYPES.filter((type) => includesProTypes || !PRO_RECORD_TYPES.includes(type)).filter(
-    (type) => !state.conflictingProfile || !SETUP_RECORD_TYPES.includes(type),
+    (type) => !state.heldProfile || !SETUP_RECORD_TYPES.includes(type),
   );
 }
 

@@ -25,26 +25,21 @@ function parseProfile(syncRecord: SyncRecord): Profile | undefined {
   return profileSchema.safeParse({ ...syncRecord.data, id: syncRecord.id }).data;
 }
 
-/** Returns the pulled profile if adopting it, or discarding it, has to wait for the user's choice. */
-export async function findConflictingProfile(
-  connection: Connection,
+/** Returns the pulled profile that belongs in `SyncState.heldProfile` instead of its table. */
+export function findProfileToHold(
   state: SyncState,
   pulledRecords: readonly SyncRecord[],
-): Promise<SyncRecord | undefined> {
-  if (!state.isFirstRestore && !state.conflictingProfile) return undefined;
-  const pulledProfile = pulledRecords.find(
-    (record) => record.type === 'profile' && parseProfile(record),
-  );
-  const [localVersion] = await findVersions(connection, 'profile', [PROFILE_ID]);
-  return localVersion?.isDirty && !localVersion.deleted ? pulledProfile : undefined;
+): SyncRecord | undefined {
+  if (!state.isFirstRestore && !state.heldProfile) return undefined;
+  return pulledRecords.find((record) => record.type === 'profile' && parseProfile(record));
 }
 
 /** Target sets are not pushed during a conflict, so the dirty ones are the device's own. */
 export async function readSetupConflict(
   connection: Connection,
-  conflictingProfile: SyncRecord | null,
+  heldProfile: SyncRecord | null,
 ): Promise<SetupConflict | null> {
-  const accountProfile = conflictingProfile && parseProfile(conflictingProfile);
+  const accountProfile = heldProfile && parseProfile(heldProfile);
   const deviceProfile = accountProfile && (await findProfile(connection));
   if (!accountProfile || !deviceProfile) return null;
 
@@ -73,22 +68,22 @@ async function overwriteProfile(
 }
 
 /**
- * Adopts the account's profile when there is nothing to choose, as after restoring a backup file
- * of the same diary. Returns the profile that still conflicts, or null.
+ * Adopts the account's profile when there is nothing to choose: before onboarding, or after
+ * restoring a backup file of the same diary. Returns the profile that stays held, or null.
  */
-export async function resolveIdenticalSetups(
+export async function releaseHeldProfile(
   transaction: Transaction,
-  conflictingProfile: SyncRecord | null,
+  heldProfile: SyncRecord | null,
 ): Promise<SyncRecord | null> {
-  if (!conflictingProfile) return null;
-  const conflict = await readSetupConflict(transaction, conflictingProfile);
+  if (!heldProfile) return null;
+  const conflict = await readSetupConflict(transaction, heldProfile);
   const hasDifference =
     conflict &&
     (conflict.device.targetSets.length > 0 ||
       JSON.stringify(profileSchema.parse(conflict.device.profile)) !==
         JSON.stringify(conflict.account.profile));
-  if (hasDifference) return conflictingProfile;
-  await overwriteProfile(transaction, conflictingProfile);
+  if (hasDifference) return heldProfile;
+  await overwriteProfile(transaction, heldProfile);
   return null;
 }
 
@@ -133,18 +128,18 @@ export function resolveSetupConflict(
   source: SetupSource,
 ): Promise<void> {
   return database.write(async (transaction) => {
-    const { conflictingProfile } = await readSyncState(transaction);
-    const conflict = await readSetupConflict(transaction, conflictingProfile);
-    if (!conflictingProfile || !conflict) return;
+    const { heldProfile } = await readSyncState(transaction);
+    const conflict = await readSetupConflict(transaction, heldProfile);
+    if (!heldProfile || !conflict) return;
 
     // Also when the device's profile is kept: saving it then gives a later `updatedAt` than this.
-    await overwriteProfile(transaction, conflictingProfile);
+    await overwriteProfile(transaction, heldProfile);
     if (source === 'account') {
       await keepAccountTargets(transaction, conflict);
     } else {
       await saveRecords(transaction, 'profile', [conflict.device.profile]);
       await keepDeviceTargets(transaction, conflict);
     }
-    await updateSyncState(transaction, { conflictingProfile: null });
+    await updateSyncState(transaction, { heldProfile: null });
   });
 }

@@ -25,8 +25,11 @@ const syncStateSchema = z.object({
   restoreProgress: z.object({ receivedCount: z.number(), totalCount: z.number() }).nullable(),
   /** True until the first restore from `owner` has finished. */
   isFirstRestore: z.boolean(),
-  /** The account's profile, held here until the user chooses between it and the device's. */
-  conflictingProfile: syncRecordSchema.nullable(),
+  /**
+   * The account's profile, until the first restore has finished and, if the device has its own,
+   * the user has chosen one. Onboarding ends when a profile exists, so it ends on a complete diary.
+   */
+  heldProfile: syncRecordSchema.nullable(),
   isPaused: z.boolean(),
   /** The server answered `pro_required` in the last sync, although the device has Pro. */
   isProRefused: z.boolean(),
@@ -53,13 +56,13 @@ export const INITIAL_SYNC_STATE: SyncState = {
   schemaId: null,
   ...CURSOR_RESET,
   isFirstRestore: true,
-  conflictingProfile: null,
+  heldProfile: null,
   isPaused: false,
   isProRefused: false,
   lastSyncAt: null,
 };
 
-const SYNC_STATE: LocalValue<SyncState> = {
+export const SYNC_STATE: LocalValue<SyncState> = {
   key: 'syncState',
   schema: syncStateSchema,
   defaultValue: INITIAL_SYNC_STATE,

@@ -8,7 +8,7 @@ import { listPushableTypes, PRO_RECORD_TYPES } from './pushRecords';
 import { readSetupConflict, type SetupConflict } from './setupConflict';
 import { readSyncState, type SyncState } from './syncState';
 
-const MAX_LISTED_REJECTION_COUNT = 5;
+const MAX_LISTED_REJECTION_COUNT = 3;
 
 export interface SyncStatus {
   state: SyncState;
@@ -30,6 +30,6 @@ export async function readSyncStatus(connection: Connection, isPro: boolean): Pr
     // Until the restore has finished, some of the account's target sets can be missing.
     setupConflict: state.restoreProgress
       ? null
-      : await readSetupConflict(connection, state.conflictingProfile),
+      : await readSetupConflict(connection, state.heldProfile),
   };
 }

@@ -1,0 +1,6 @@
+import { useBackgroundSync } from '../../hooks/useBackgroundSync';
+
+export function BackgroundSync() {
+  useBackgroundSync();
+  return null;
+}

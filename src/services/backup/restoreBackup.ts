@@ -18,14 +18,15 @@ import { SETTINGS } from '../settings/settings';
 import type { Backup } from './backupFormat';
 
 export interface RestorePreview {
-  /** Per type: the records in the file, and those of them that a restore would write. */
+  /** Per type in the file: its records, and those of them that a restore would write. */
   counts: { type: RecordType; fileCount: number; restoredCount: number }[];
-  /** Set when the user onboarded on this device separately, and so has two sets of targets. */
-  setupConflict: { deviceKcal: number; backupKcal: number } | null;
+  /** The two kcal targets of a user who onboarded on this device after making the backup. */
+  setupConflict: Record<SetupSource, number> | null;
 }
 
 /** Which profile, current targets and settings apply when there is a `setupConflict`. */
-export type SetupSource = 'device' | 'backup';
+export const SETUP_SOURCES = ['device', 'backup'] as const;
+export type SetupSource = (typeof SETUP_SOURCES)[number];
 
 /**
  * A record keeps the file's `updatedAt`, so it loses to a newer edit here or on the server. If it
@@ -65,7 +66,7 @@ async function findSetupConflict(
   if (!deviceSet || !backupSet || deviceSets.some(({ id }) => backupIds.has(id))) return null;
   // If the file's targets are the newer ones, the merge makes them current anyway.
   if (backupSet.createdAt > deviceSet.createdAt) return null;
-  return { deviceKcal: deviceSet.kcal, backupKcal: backupSet.kcal };
+  return { device: deviceSet.kcal, backup: backupSet.kcal };
 }
 
 export function previewRestore(
@@ -76,6 +77,7 @@ export function previewRestore(
     const counts: RestorePreview['counts'] = [];
     for (const type of RECORD_TYPES) {
       const items = backup.records[type];
+      if (items.length === 0) continue;
       const restoredItems = await listRecordsToRestore(connection, type, items);
       counts.push({ type, fileCount: items.length, restoredCount: restoredItems.length });
     }

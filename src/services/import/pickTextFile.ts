@@ -12,6 +12,7 @@ export interface TextFile {
 
 export interface PickFailure {
   status: 'failed';
+  name: string;
   problem: 'tooLarge' | 'unreadable' | 'zip' | 'spreadsheet';
 }
 
@@ -21,12 +22,13 @@ export async function pickTextFile({
 }: Pick<Services, 'files'>): Promise<TextFile | PickFailure | null> {
   const file = await files.pickFile();
   if (!file) return null;
-  const problem = detectProblemByName(file.name);
-  if (problem) return { status: 'failed', problem };
-  if (file.sizeBytes > MAX_FILE_BYTES) return { status: 'failed', problem: 'tooLarge' };
+  const { name } = file;
+  const problem = detectProblemByName(name);
+  if (problem) return { status: 'failed', name, problem };
+  if (file.sizeBytes > MAX_FILE_BYTES) return { status: 'failed', name, problem: 'tooLarge' };
   try {
-    return { status: 'read', name: file.name, text: await file.readText() };
+    return { status: 'read', name, text: await file.readText() };
   } catch {
-    return { status: 'failed', problem: 'unreadable' };
+    return { status: 'failed', name, problem: 'unreadable' };
   }
 }

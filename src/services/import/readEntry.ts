@@ -71,8 +71,7 @@ function readNutrients(row: Row, format: EntryFormat): Nutrients | SkippedRow {
 function readAmount({ cells }: Row, decimalSeparator: DecimalSeparator): Amount {
   const { numberText, suffix } = splitNumberCell(cells.quantity ?? '');
   const quantity = parseDecimal(numberText, decimalSeparator);
-  const isFraction = /^\d*\s*\//.test(suffix);
-  if (quantity === null || quantity <= 0 || quantity > MAX_QUANTITY || isFraction) {
+  if (quantity === null || quantity <= 0 || quantity > MAX_QUANTITY) {
     return { ...ONE_SERVING, servingName: readText(cells.quantity, MAX_PORTION_NAME_LENGTH) };
   }
 

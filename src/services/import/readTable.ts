@@ -10,7 +10,7 @@ const MISSING_VALUE = /^(#?n\/?a|null|nan|none|[-–—]+)$/i;
 
 export interface Row {
   rowNumber: number;
-  /** Trimmed. Blank cells and markers such as "n/a" are absent. */
+  /** Trimmed. Blank cells are absent, and so are markers such as "n/a" except in a name. */
   cells: Partial<Record<Field, string>>;
   cellCount: number;
   /** The number of cells up to the last one that is not blank. */
@@ -85,7 +85,8 @@ export function readTable(fileText: string): Table | ImportFailure {
       const cells: Row['cells'] = {};
       for (const [field, { index }] of mappedColumns) {
         const cell = data[index]?.trim();
-        if (cell && !MISSING_VALUE.test(cell)) cells[field as Field] = cell;
+        const isMissing = !cell || (field !== 'name' && MISSING_VALUE.test(cell));
+        if (!isMissing) cells[field as Field] = cell;
       }
       rows.push({ rowNumber, cells, cellCount: data.length, filledCellCount });
     },

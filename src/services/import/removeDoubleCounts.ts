@@ -2,17 +2,18 @@ import type { LocalDate } from '../../domain/dates';
 import type { ParsedEntry, ParsedWeighIn, SkippedRow } from './importTypes';
 import type { TimedWeighIn } from './readWeighIn';
 
-const TOTAL_LABEL = /^((daily|day|sub) ?)?totals?:?$/i;
+const TOTAL_LABEL = /^((daily|day|sub) ?)?totals?[.:]?$/i;
 
 interface Selection<Item> {
   items: Item[];
   skippedRows: SkippedRow[];
 }
 
-/** "Total" is also a brand, so a row of that name with a stated amount is a food. */
-function isTotalRow({ mealName, name, unit, servingName }: ParsedEntry): boolean {
+/** "Total" is also a brand, so a row of that name with an amount or a status is a food. */
+function isTotalRow({ mealName, name, unit, servingName, status }: ParsedEntry): boolean {
   if (TOTAL_LABEL.test(mealName ?? '')) return true;
-  return TOTAL_LABEL.test(name ?? '') && unit === 'serving' && servingName === null;
+  const isFood = unit !== 'serving' || servingName !== null || status !== null;
+  return !isFood && TOTAL_LABEL.test(name ?? '');
 }
 
 /** Keeps a date's total row only if the file has no other entry for that date. */

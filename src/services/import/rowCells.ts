@@ -4,7 +4,7 @@ import type { Row } from './readTable';
 const MAX_CELL_PREVIEW_LENGTH = 60;
 
 export function isTrueCell(cell: string | undefined): boolean {
-  return /^(1|true|yes|y)$/i.test(cell ?? '');
+  return /^(1([.,]0+)?|true|yes|y)$/i.test(cell ?? '');
 }
 
 export function createOrigin({ rowNumber, cells }: Row, valueCell: string | undefined): RowOrigin {

@@ -6,12 +6,24 @@ import { expect, type Page } from '@playwright/test';
 import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from './viewports';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
-const ANIMATION_DURATION_MS = 400;
+const FRAME_INTERVAL_MS = 300;
+const MAX_FRAME_COUNT = 10;
 const FAILING_IMPACTS = ['serious', 'critical'];
 
 const VIEWPORTS = process.env.SCREENSHOTS_QUICK
   ? [PHONE_VIEWPORT]
   : [PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT];
+
+/** Waits for two identical frames. A screen that keeps animating is saved as its last frame. */
+async function saveStableScreenshot(page: Page, filePath: string): Promise<void> {
+  let previousFrame = await page.screenshot();
+  for (let frameCount = 1; frameCount < MAX_FRAME_COUNT; frameCount += 1) {
+    await page.waitForTimeout(FRAME_INTERVAL_MS);
+    const frame = await page.screenshot({ path: filePath });
+    if (frame.equals(previousFrame)) return;
+    previousFrame = frame;
+  }
+}
 
 async function listAccessibilityViolations(page: Page): Promise<string[]> {
   // Legacy mode skips the extra page that axe needs only for cross-origin frames.
@@ -33,9 +45,8 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await page.setViewportSize(viewport);
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
       const fileName = `${name}-${colorScheme}-${viewport.width}.png`;
-      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
+      await saveStableScreenshot(page, path.join(OUTPUT_DIRECTORY, fileName));
       if (viewport === PHONE_VIEWPORT) {
         const violations = await listAccessibilityViolations(page);
         expect.soft(violations, `Accessibility violations in ${fileName}`).toEqual([]);

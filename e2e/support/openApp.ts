@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { API_URL } from './addresses';
 
-const START_TIMEOUT_MS = 90_000;
+const START_TIMEOUT_MS = 60_000;
 
 /** The dev entry's URL parameters. */
 export interface AppOptions {

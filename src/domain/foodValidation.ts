@@ -1,4 +1,3 @@
-import { MAX_KCAL_PER_100 } from './limits';
 import { calculateMacroKcal } from './nutrition';
 import type { Food } from './records/food';
 
@@ -27,8 +26,4 @@ export function hasImpossibleComposition(macros: MacrosPer100): boolean {
 export function hasEnergyMismatch(values: MacrosPer100 & Pick<Food, 'kcal100'>): boolean {
   const macroKcal = calculateMacroKcalPer100(values);
   return Math.abs(values.kcal100 - macroKcal) > macroKcal * ENERGY_MISMATCH_TOLERANCE + EPSILON;
-}
-
-export function getMaxPer100(nutrient: string): number {
-  return nutrient === 'kcal100' ? MAX_KCAL_PER_100 : MAX_GRAMS_PER_100;
 }

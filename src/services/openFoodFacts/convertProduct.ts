@@ -9,7 +9,7 @@ import { foodSchema, type Food } from '../../domain/records/food';
 import type { Product } from './results';
 
 /** A smaller mismatch per 100 is common in beer, vegetables and sugar-free drinks. */
-const MAX_UNREVIEWED_MISMATCH_KCAL = 50;
+const MAX_UNREVIEWED_MISMATCH_KCAL = 30;
 
 /** A `found` food can be logged, and may not be saved yet. A `draft` needs the Food Editor. */
 export type FoodLookup = { status: 'found'; food: Food } | { status: 'draft'; draft: FoodDraft };

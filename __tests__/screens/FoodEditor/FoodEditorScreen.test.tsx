@@ -1,0 +1,125 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { SAMPLE_BARCODES } from '../../../dev/standIns/sampleProducts';
+import { saveRecords } from '../../../src/db/recordWrites';
+import { listSavedFoods } from '../../../src/db/repositories/foods';
+import type { Food } from '../../../src/domain/records/food';
+import type { RootStackParams } from '../../../src/navigation/routes';
+import { createScreenCallback } from '../../../src/navigation/screenCallback';
+import { buildFood } from '../../support/builders';
+import { createOnboardedServices, openScreen, renderApp } from '../../support/renderApp';
+
+const VALID_LABEL = { Name: 'Rye bread', Calories: '230', Fat: '2', Carbs: '45', Protein: '8' };
+
+async function openEditor(params: RootStackParams['FoodEditor'], foods: Food[] = []) {
+  const services = await createOnboardedServices();
+  await services.database.write((transaction) => saveRecords(transaction, 'food', foods));
+  await renderApp(services);
+  const onFood = jest.fn();
+  await openScreen('FoodEditor', { onFood: createScreenCallback(onFood), ...params });
+  await screen.findByLabelText('Name');
+  return { onFood, readFoods: () => services.database.read(listSavedFoods) };
+}
+
+async function fillFields(textsByLabel: Record<string, string>): Promise<void> {
+  for (const [label, text] of Object.entries(textsByLabel)) {
+    await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+  }
+}
+
+async function pressControl(name: string, role: 'button' | 'radio' = 'button'): Promise<void> {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+describe('FoodEditorScreen', () => {
+  it('saves a quick label and returns the food', async () => {
+    const { onFood, readFoods } = await openEditor({ isQuickLabel: true });
+    await fillFields(VALID_LABEL);
+    await pressControl('Save');
+
+    await waitFor(() => expect(onFood).toHaveBeenCalledTimes(1));
+    expect(await readFoods()).toMatchObject([{ name: 'Rye bread', kcal100: 230, source: 'label' }]);
+  });
+
+  it('saves a favourite with a named portion', async () => {
+    const { onFood } = await openEditor({ draft: buildFood() });
+    await pressControl('Add to favourites');
+    await pressControl('Add a portion');
+    await fillFields({ 'Portion 1': 'bowl', 'Size of portion 1': '350' });
+    await pressControl('Save');
+
+    const expected = { favourite: true, portions: [{ name: 'bowl', amount: 350 }] };
+    await waitFor(() => expect(onFood).toHaveBeenCalledWith(expect.objectContaining(expected)));
+  });
+
+  it('blocks saving an impossible composition', async () => {
+    const { readFoods } = await openEditor({});
+    await fillFields({ ...VALID_LABEL, Protein: '60', Carbs: '50', Fat: '10' });
+    await pressControl('Save');
+
+    expect(screen.getByText(/add up to 120.g per 100 g/)).toBeOnTheScreen();
+    expect(await readFoods()).toEqual([]);
+  });
+
+  it('warns when the calories do not match the macros', async () => {
+    await openEditor({ draft: buildFood({ kcal100: 400 }) });
+
+    expect(screen.getByText(/add up to about 200.kcal/)).toBeOnTheScreen();
+  });
+
+  it('shows a field error for a label per serving of 0 g', async () => {
+    await openEditor({});
+    await pressControl('Per serving', 'radio');
+    await fillFields({ ...VALID_LABEL, 'Serving size': '0' });
+    await pressControl('Save');
+
+    expect(await screen.findByText('Enter more than 0.')).toBeOnTheScreen();
+    expect(screen.queryByText(/NaN|∞|Infinity/)).toBeNull();
+  });
+
+  it('marks the missing values of a product and credits its source', async () => {
+    const product = { name: 'Crackers', barcode: SAMPLE_BARCODES.unknown, kcal100: 400, fat100: 9 };
+    await openEditor({ draft: { ...product, source: 'database', reason: 'missing_values' } });
+
+    expect(await screen.findAllByText('Enter a number.')).toHaveLength(2);
+    expect(screen.getByRole('link', { name: /Open Database Licence/ })).toBeOnTheScreen();
+  });
+
+  it('returns the product when a retried lookup finds it', async () => {
+    const draft = { barcode: SAMPLE_BARCODES.oatDrink, reason: 'unavailable' } as const;
+    const { onFood } = await openEditor({ draft });
+    await pressControl('Retry');
+
+    const expected = expect.objectContaining({ name: 'Oat drink' });
+    await waitFor(() => expect(onFood).toHaveBeenCalledWith(expected));
+  });
+
+  it('names the food that already has the barcode', async () => {
+    await openEditor({}, [buildFood({ barcode: '0036000291452' })]);
+    await fillFields({ ...VALID_LABEL, Barcode: '036000291452' });
+    await pressControl('Save');
+
+    expect(await screen.findByText('“Lentil stew” already has this barcode.')).toBeOnTheScreen();
+  });
+
+  it('asks before discarding typed text', async () => {
+    await openEditor({});
+    await fillFields({ Name: 'Rye' });
+    await pressControl('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('restores a deleted food with Undo', async () => {
+    const food = buildFood();
+    const { readFoods } = await openEditor({ foodId: food.id }, [food]);
+    await pressControl('Delete food');
+    await screen.findByText('Lentil stew removed');
+    expect(await readFoods()).toEqual([]);
+
+    await pressControl('Undo');
+
+    expect(await readFoods()).toEqual([food]);
+  });
+});

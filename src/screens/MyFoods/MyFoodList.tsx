@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { makeStyles } from '@rneui/themed';
+import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../components/base/Button';
+import { ListCardItem } from '../../components/base/Card';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { OpenFoodFactsCredit } from '../../components/food/OpenFoodFactsCredit';
+import { SearchField } from '../../components/form/SearchField';
+import { LIST_CONTENT_STYLE } from '../../components/layout/Screen';
+import { isOpenFoodFactsProduct, type Food } from '../../domain/records/food';
+import { getText } from '../../localization/text';
+import { matchesQuery } from '../../services/foodSearch/matchesQuery';
+import { MyFoodRow } from './MyFoodRow';
+
+export function MyFoodList({ foods }: { foods: Food[] }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const [searchText, setSearchText] = useState('');
+  const query = useDeferredValue(searchText.trim());
+  const matches = useMemo(
+    () =>
+      query === ''
+        ? foods
+        : foods.filter(({ name, brand }) => matchesQuery(`${name} ${brand ?? ''}`, query)),
+    [foods, query],
+  );
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          placeholder={getText('myFoods.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </View>
+      <FlashList
+        data={matches}
+        keyExtractor={(food) => food.id}
+        renderItem={({ item: food, index }) => (
+          <ListCardItem index={index} itemCount={matches.length}>
+            <MyFoodRow
+              food={food}
+              onPress={() => navigation.navigate('FoodEditor', { foodId: food.id })}
+            />
+          </ListCardItem>
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="search"
+            title={getText('myFoods.noMatchTitle')}
+            message={getText('myFoods.noMatchMessage', { query })}
+          >
+            <Button
+              title={getText('myFoods.createNamed')}
+              variant="secondary"
+              onPress={() => navigation.navigate('FoodEditor', { draft: { name: query } })}
+            />
+          </EmptyState>
+        }
+        ListFooterComponent={matches.some(isOpenFoodFactsProduct) ? <OpenFoodFactsCredit /> : null}
+        // Anchoring to the first visible row would scroll new matches above it out of view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={LIST_CONTENT_STYLE}
+      />
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+}));

@@ -1,3 +1,9 @@
+import type { LocalDate } from '../../domain/dates';
+
 export type CoachParams = {
   Trends: undefined;
+  /** `date` selects the weigh-in to edit; without it the editor adds one. */
+  WeighInEditor: { date: LocalDate } | undefined;
+  GoalWeight: undefined;
+  CoachExplanation: undefined;
 };

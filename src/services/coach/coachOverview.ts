@@ -27,6 +27,8 @@ export interface CoachOverview {
   advice: CoachAdvice;
   /** Days in the estimate's window that the user should review. */
   lowDays: DailyIntake[];
+  /** False until `updateCoach` has stored this state. */
+  isStored: boolean;
 }
 
 function selectAdvice(evaluation: CoachEvaluation, today: LocalDate): CoachAdvice {
@@ -68,6 +70,7 @@ export async function loadCoachOverview(
     currentTargets: targetSet,
     recommendation,
     advice: selectAdvice(evaluation, today),
+    isStored: evaluation.isStored,
     lowDays: listLowDays(estimate.calculatedOn, inputs.dailyIntakes).filter(
       (day) => !day.isReviewed,
     ),

@@ -1,4 +1,4 @@
-import { saveRecords } from '../../db/recordWrites';
+import { deleteRecords, saveRecords } from '../../db/recordWrites';
 import type { LocalDate } from '../../domain/dates';
 import { deriveDayStatusId } from '../../domain/ids';
 import type { Services } from '../services';
@@ -11,5 +11,15 @@ export function setDayIncomplete(
 ): Promise<void> {
   return database.write((transaction) =>
     saveRecords(transaction, 'dayStatus', [{ id: deriveDayStatusId(date), date, isIncomplete }]),
+  );
+}
+
+/** Undoes `setDayIncomplete` for a day that had no status. */
+export async function clearDayStatus(
+  { database }: Pick<Services, 'database'>,
+  date: LocalDate,
+): Promise<void> {
+  await database.write((transaction) =>
+    deleteRecords(transaction, 'dayStatus', [deriveDayStatusId(date)]),
   );
 }

@@ -24,7 +24,13 @@ export interface CoachEvaluation {
   /** From `estimate`, or from the earlier week of a suggestion that is still pending. */
   recommendation: Recommendation | null;
   suggestion: Suggestion | null;
-  storedSuggestion: Suggestion | null;
+  /** False when the estimate's date or `suggestion` differs from what the database holds. */
+  isStored: boolean;
+}
+
+function areSuggestionsEqual(left: Suggestion | null, right: Suggestion | null): boolean {
+  if (!left || !right) return left === right;
+  return (Object.keys(left) as (keyof Suggestion)[]).every((key) => left[key] === right[key]);
 }
 
 /** Derives the coach's state from at most six weeks of the diary. Null before onboarding. */
@@ -48,5 +54,8 @@ export async function evaluateCoach(
   const recommendation =
     basis.confidence === 'ok' ? recommendTargets(basis, profile, targetSet) : null;
   const suggestion = resolveSuggestion({ today, suggestion: previous, recommendation, targetSet });
-  return { profile, targetSet, inputs, estimate, recommendation, suggestion, storedSuggestion };
+  const isWindowStored =
+    estimate.confidence === 'low' || estimate.calculatedOn === inputs.estimateDates.get(weekStart);
+  const isStored = isWindowStored && areSuggestionsEqual(suggestion, storedSuggestion);
+  return { profile, targetSet, inputs, estimate, recommendation, suggestion, isStored };
 }

@@ -1,47 +1,32 @@
 import type { Transaction } from '../../db/database';
-import { saveRecords } from '../../db/recordWrites';
 import { replaceSuggestion, saveEstimateDate } from '../../db/repositories/coach';
-import { getWeekStart, type LocalDate } from '../../domain/dates';
-import { createId } from '../../domain/ids';
+import type { LocalDate } from '../../domain/dates';
 import type { Targets } from '../../domain/records/targetSet';
 import type { Suggestion } from '../../domain/suggestion';
 import { requirePro } from '../billing/entitlement';
 import { getToday } from '../clock';
 import type { Services } from '../services';
+import { addTargetSet } from '../targets/addTargetSet';
 import { evaluateCoach, type CoachEvaluation } from './evaluateCoach';
 
 type CoachServices = Pick<Services, 'database' | 'clock'>;
 
-function areSuggestionsEqual(left: Suggestion | null, right: Suggestion | null): boolean {
-  if (!left || !right) return left === right;
-  return (Object.keys(left) as (keyof Suggestion)[]).every((key) => left[key] === right[key]);
-}
-
-/** Writes only what changed: each write refreshes the queries, which call this again. */
+/** Writes only after a change, because each write refreshes the queries that lead here. */
 async function storeEvaluation(
   transaction: Transaction,
   today: LocalDate,
 ): Promise<CoachEvaluation | null> {
   const evaluation = await evaluateCoach(transaction, today);
-  if (!evaluation) return null;
-  const { estimate, inputs, suggestion, storedSuggestion } = evaluation;
-  const fixedDate = inputs.estimateDates.get(getWeekStart(today));
-  if (estimate.confidence === 'ok' && estimate.calculatedOn !== fixedDate) {
-    await saveEstimateDate(transaction, estimate.calculatedOn);
-  }
-  if (!areSuggestionsEqual(suggestion, storedSuggestion)) {
-    await replaceSuggestion(transaction, suggestion);
-  }
+  if (!evaluation || evaluation.isStored) return evaluation;
+  const { estimate, suggestion } = evaluation;
+  if (estimate.confidence === 'ok') await saveEstimateDate(transaction, estimate.calculatedOn);
+  await replaceSuggestion(transaction, suggestion);
   return evaluation;
 }
 
 /** Fixes the week's window at its first confident estimate and stores the current suggestion. */
-export async function updateCoach(services: CoachServices): Promise<Suggestion | null> {
-  const today = getToday(services.clock);
-  const evaluation = await services.database.write((transaction) =>
-    storeEvaluation(transaction, today),
-  );
-  return evaluation?.suggestion ?? null;
+export async function updateCoach({ database, clock }: CoachServices): Promise<void> {
+  await database.write((transaction) => storeEvaluation(transaction, getToday(clock)));
 }
 
 /** Returns the new targets, or null when no suggestion is pending. Requires Pro. */
@@ -53,17 +38,10 @@ export async function acceptSuggestion(services: CoachServices): Promise<Targets
     if (evaluation?.suggestion?.status !== 'pending') return null;
 
     const { suggestion } = evaluation;
-    const { kcal, proteinG, carbsG, fatG } = suggestion;
-    const targets = { kcal, proteinG, carbsG, fatG };
-    const id = createId();
-    const createdAt = new Date(
-      Math.max(transaction.startedAt.getTime(), Date.parse(evaluation.targetSet.createdAt) + 1),
-    ).toISOString();
-    await saveRecords(transaction, 'targetSet', [
-      { ...targets, id, origin: 'coach', effectiveFrom: today, createdAt },
-    ]);
-    await replaceSuggestion(transaction, { ...suggestion, status: 'accepted', targetSetId: id });
-    return targets;
+    const targetSet = await addTargetSet(transaction, today, suggestion, 'coach');
+    const targetSetId = targetSet.id;
+    await replaceSuggestion(transaction, { ...suggestion, status: 'accepted', targetSetId });
+    return targetSet;
   });
 }
 

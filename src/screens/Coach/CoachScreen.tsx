@@ -1,0 +1,33 @@
+import { LoadingState } from '../../components/feedback/LoadingState';
+import { Screen } from '../../components/layout/Screen';
+import { TabHeader } from '../../components/layout/ScreenHeader';
+import { useCoachOverview } from '../../hooks/useCoach';
+import { getText } from '../../localization/text';
+import { AdviceCard } from './AdviceCard';
+import { CoverageCard } from './CoverageCard';
+import { EstimateCard } from './EstimateCard';
+import { LowDaysCard } from './LowDaysCard';
+import { MissingDataCard } from './MissingDataCard';
+import { useWeeklyEstimates } from './useWeeklyEstimates';
+
+export function CoachScreen() {
+  const overview = useCoachOverview();
+  const history = useWeeklyEstimates();
+  return (
+    <Screen header={<TabHeader title={getText('tabs.coach')} />}>
+      {overview && history ? (
+        <>
+          <EstimateCard overview={overview} history={history} />
+          <AdviceCard overview={overview} />
+          {overview.estimate.confidence === 'low' && (
+            <MissingDataCard estimate={overview.estimate} />
+          )}
+          {overview.lowDays.length > 0 && <LowDaysCard days={overview.lowDays} />}
+          <CoverageCard estimate={overview.estimate} />
+        </>
+      ) : (
+        <LoadingState />
+      )}
+    </Screen>
+  );
+}

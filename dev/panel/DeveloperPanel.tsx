@@ -20,7 +20,12 @@ export function DeveloperPanel({ environment }: { environment: DevEnvironment })
       >
         <Text style={styles.tabText}>{'D\nE\nV'}</Text>
       </Pressable>
-      <Modal transparent visible={isOpen} onRequestClose={closePanel}>
+      <Modal
+        transparent
+        aria-label="Developer options"
+        visible={isOpen}
+        onRequestClose={closePanel}
+      >
         <Pressable
           role="button"
           aria-label="Close developer panel"

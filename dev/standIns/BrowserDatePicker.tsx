@@ -12,13 +12,22 @@ const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 interface CellProps {
   label: string;
   text: string;
+  fontSize?: number;
   color: string;
   backgroundColor?: string;
   isDisabled: boolean;
   onPress: () => void;
 }
 
-function Cell({ label, text, color, backgroundColor, isDisabled, onPress }: CellProps) {
+function Cell({
+  label,
+  text,
+  fontSize = 16,
+  color,
+  backgroundColor,
+  isDisabled,
+  onPress,
+}: CellProps) {
   return (
     <Pressable
       role="button"
@@ -27,7 +36,7 @@ function Cell({ label, text, color, backgroundColor, isDisabled, onPress }: Cell
       style={[styles.cell, { backgroundColor }, isDisabled && styles.disabled]}
       onPress={onPress}
     >
-      <Text style={[styles.text, { color }]}>{text}</Text>
+      <Text style={[styles.text, { color, fontSize }]}>{text}</Text>
     </Pressable>
   );
 }
@@ -39,19 +48,21 @@ export function BrowserDatePicker(props: DatePickerProps) {
   const endDate = toLocalDate(endOfMonth(monthStart));
 
   return (
-    <DatePickerDialog theme={theme} onCancel={onCancel}>
+    <DatePickerDialog label="Calendar" theme={theme} onCancel={onCancel}>
       <View style={styles.row}>
         <Text style={[styles.title, { color: theme.text }]}>{format(monthStart, 'MMMM yyyy')}</Text>
         <Cell
           label="Previous month"
-          text="←"
+          text="‹"
+          fontSize={28}
           color={theme.primary}
           isDisabled={startDate <= minDate}
           onPress={() => setMonthStart(addMonths(monthStart, -1))}
         />
         <Cell
           label="Next month"
-          text="→"
+          text="›"
+          fontSize={28}
           color={theme.primary}
           isDisabled={endDate >= maxDate}
           onPress={() => setMonthStart(addMonths(monthStart, 1))}

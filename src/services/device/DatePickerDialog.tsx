@@ -3,13 +3,18 @@ import { Modal, Pressable, StyleSheet, View } from 'react-native';
 
 import type { DatePickerProps } from './datePicker';
 
+interface DatePickerDialogProps extends Pick<DatePickerProps, 'theme' | 'onCancel'> {
+  label?: string;
+}
+
 export function DatePickerDialog({
+  label,
   theme,
   onCancel,
   children,
-}: PropsWithChildren<Pick<DatePickerProps, 'theme' | 'onCancel'>>) {
+}: PropsWithChildren<DatePickerDialogProps>) {
   return (
-    <Modal transparent animationType="fade" onRequestClose={onCancel}>
+    <Modal transparent aria-label={label} animationType="fade" onRequestClose={onCancel}>
       <View style={styles.container}>
         <Pressable
           accessible={false}

@@ -20,7 +20,8 @@ const server = startServer();
 const expo = spawn(
   process.execPath,
   [require.resolve('expo/bin/cli'), 'start', 'dev', '--dev-client', ...process.argv.slice(2)],
-  { stdio: 'inherit' },
+  // The root tsconfig.json covers dev/, where Expo would otherwise generate another.
+  { stdio: 'inherit', env: { ...process.env, EXPO_NO_TYPESCRIPT_SETUP: '1' } },
 );
 
 for (const signal of ['SIGINT', 'SIGTERM'] as const) {

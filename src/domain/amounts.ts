@@ -42,6 +42,11 @@ export function toBasisQuantity(amount: Amount): number {
   return amount.unit === 'serving' ? amount.quantity * (amount.servingSize ?? 1) : amount.quantity;
 }
 
+/** A change to g or ml keeps the weight. A change to a serving starts at one serving. */
+export function convertToUnit(amount: Amount, unit: AmountUnit): Amount {
+  return { ...unit, quantity: unit.unit === 'serving' ? 1 : toBasisQuantity(amount) };
+}
+
 export function calculateNutrients(loggable: Loggable, amount: Amount): Nutrients {
   return scaleNutrients(loggable.nutrientsPerUnit, toBasisQuantity(amount));
 }

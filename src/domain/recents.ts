@@ -12,11 +12,11 @@ const MAX_RECENT_COUNT = 30;
 
 /**
  * Splits `usages`, given newest first, into the ids that are usual at `meal`, most frequent
- * first, and the other ids, most recent first.
+ * first, and the other ids, most recent first. Without a `meal`, none is usual.
  */
 export function rankRecents(
   usages: readonly Usage[],
-  meal: Meal,
+  meal: Meal | null,
 ): { usualIds: string[]; recentIds: string[] } {
   const mealUseCounts = new Map<string, number>();
   for (const usage of usages) {

@@ -3,13 +3,17 @@ import type { Food } from '../domain/records/food';
 import { appendUnit, formatKcal, formatNumber } from './formatNumbers';
 import { getText } from './text';
 
+export function formatServings(servingCount: number, maxFractionDigits = 1): string {
+  const count = Number(servingCount.toFixed(maxFractionDigits));
+  return getText('units.servingCount', { count, quantity: formatNumber(count, maxFractionDigits) });
+}
+
 /** "150 g", "2 servings", "1 medium" or "2 × slice". */
 export function formatAmount({ quantity, unit, servingName }: Amount): string {
   if (unit !== 'serving') return appendUnit(formatNumber(quantity, 1), unit);
-  const values = { count: quantity, quantity: formatNumber(quantity, 2) };
-  return servingName
-    ? getText('units.portionCount', { ...values, name: servingName })
-    : getText('units.servingCount', values);
+  if (!servingName) return formatServings(quantity, 2);
+  const values = { count: quantity, quantity: formatNumber(quantity, 2), name: servingName };
+  return getText('units.portionCount', values);
 }
 
 /** "g", "serving" or the portion's name. */

@@ -8,7 +8,7 @@ import { AREAS } from './areas/areas';
 import { settingsArea } from './areas/settings.screens';
 import { navigationRef } from './navigationRef';
 import type { RootStackParams } from './routes';
-import { TabNavigator } from './TabNavigator';
+import { TabsScreen } from './TabsScreen';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
@@ -39,7 +39,7 @@ export function RootNavigator({ isOnboarded }: { isOnboarded: boolean }) {
         )}
       >
         {isOnboarded || !settingsArea.screens.Onboarding ? (
-          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Tabs" component={TabsScreen} />
         ) : (
           <Stack.Screen name="Onboarding" component={settingsArea.screens.Onboarding} />
         )}

@@ -53,9 +53,9 @@ export function DialogHost() {
             <Heading numberOfLines={3}>{dialog.title}</Heading>
             {dialog.message ? <Text color="textSecondary">{dialog.message}</Text> : null}
           </Column>
-          {dialog.menuItems.map(({ label, icon, isDestructive, onPress }) => (
+          {dialog.menuItems.map(({ label, icon, isDestructive, onPress }, index) => (
             <ListRow
-              key={label}
+              key={index}
               title={label}
               icon={icon}
               isDestructive={isDestructive}

@@ -10,6 +10,8 @@ import { Caption, Text } from '../base/Text';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
+  /** Leaves `label` to screen readers, where the row already names the field. */
+  isLabelHidden?: boolean;
   /** A unit, shown inside the field after the value. */
   suffix?: string;
   hint?: string;
@@ -32,14 +34,25 @@ export function FieldError({ message }: { message: string | undefined }) {
 
 /** Drawn for a card or a sheet, whose surface contrasts with the field's fill. */
 export function TextField(props: TextFieldProps) {
-  const { label, suffix, hint, error, isFlexible, style, onFocus, onBlur, ...inputProps } = props;
+  const {
+    label,
+    isLabelHidden,
+    suffix,
+    hint,
+    error,
+    isFlexible,
+    style,
+    onFocus,
+    onBlur,
+    ...inputProps
+  } = props;
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
     <Column gap="xs" isFlexible={isFlexible} style={style}>
-      <Caption aria-hidden>{label}</Caption>
+      {!isLabelHidden && <Caption aria-hidden>{label}</Caption>}
       <Input
         aria-label={label}
         {...inputProps}

@@ -69,7 +69,7 @@ function DayDetails({ day: { entries, targets } }: { day: Day }) {
             <Text variant="hero">{formatNumber(eaten.kcal)}</Text>{' '}
             {getText('today.ringTarget', { kcal: formatKcal(targets.kcal) })}
           </Text>
-          <Caption>{formatBalance(Math.round(targets.kcal) - Math.round(eaten.kcal))}</Caption>
+          <Caption>{formatBalance(targets.kcal, eaten.kcal)}</Caption>
         </Column>
         <MacroSplitBar grams={eaten} />
         <NutrientColumns grams={eaten} />

@@ -13,7 +13,7 @@ import { MACROS, type Macro } from '../../domain/nutrition';
 import { getTargetGrams } from '../../domain/targets';
 import type { Day } from '../../hooks/useDay';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { isOverTarget } from '../../localization/formatBalance';
+import { formatBalanceParts } from '../../localization/formatBalance';
 import { formatGrams, formatKcal, formatNumber } from '../../localization/formatNumbers';
 import { getText } from '../../localization/text';
 import { COMPACT_FONT_SCALE_LIMIT } from '../../theme/tokens';
@@ -55,7 +55,7 @@ export function DaySummary({ day: { date, entries, targets } }: { day: Day }) {
   const isLargeText = useIsLargeText();
   const eaten = sumEntries(entries, 'eaten');
   const plannedKcal = sumEntries(entries, 'planned').kcal;
-  const kcalLeft = Math.round(targets.kcal) - Math.round(eaten.kcal);
+  const balance = formatBalanceParts(targets.kcal, eaten.kcal);
   const macros = MACROS.map((macro) => ({
     macro,
     eaten: eaten[macro] ?? 0,
@@ -94,8 +94,7 @@ export function DaySummary({ day: { date, entries, targets } }: { day: Day }) {
         <View style={[styles.bars, isLargeText ? styles.stackedBars : styles.sideBars]}>
           <View>
             <Caption>
-              <Text variant="bodyStrong">{formatKcal(Math.abs(kcalLeft))}</Text>{' '}
-              {getText(isOverTarget(kcalLeft) ? 'balance.over' : 'balance.left')}
+              <Text variant="bodyStrong">{balance.kcal}</Text> {balance.direction}
             </Caption>
             {plannedKcal > 0 && (
               <Caption>{getText('balance.planned', { kcal: formatKcal(plannedKcal) })}</Caption>

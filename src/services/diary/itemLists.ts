@@ -45,7 +45,7 @@ export async function attachLastAmounts(
 /** Foods and recipes that have been deleted since are left out. */
 export async function listRecentItems(
   connection: Connection,
-  meal: Meal,
+  meal: Meal | null,
 ): Promise<{ usual: ItemAmount[]; recent: ItemAmount[] }> {
   const usages = await listLatestUsages(connection, USAGE_SAMPLE_SIZE);
   const { usualIds, recentIds } = rankRecents(usages, meal);

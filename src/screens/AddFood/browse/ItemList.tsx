@@ -1,0 +1,109 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+
+import { EstimateBadge } from '../../../components/base/Badge';
+import { IconButton } from '../../../components/base/IconButton';
+import { FoodRow } from '../../../components/food/FoodRow';
+import { OpenFoodFactsCredit } from '../../../components/food/OpenFoodFactsCredit';
+import { SectionLabel } from '../../../components/layout/SectionLabel';
+import { calculateNutrients } from '../../../domain/amounts';
+import type { Destination } from '../../../domain/diary';
+import { createItemLoggable, getItemSource } from '../../../domain/logItems';
+import { calculateServingsLeft } from '../../../domain/pantry';
+import { isOpenFoodFactsProduct } from '../../../domain/records/food';
+import { formatAmount, formatServings, joinDetails } from '../../../localization/formatAmounts';
+import { formatKcal } from '../../../localization/formatNumbers';
+import { getText } from '../../../localization/text';
+import type { ItemMatch } from '../../../services/diary/searchItems';
+import type { AddFoodStep } from '../../../stores/addFoodStore';
+import type { BrowseState } from './useBrowseState';
+
+export interface BrowseListProps {
+  state: BrowseState;
+  destination: Destination;
+  onStep: (step: AddFoodStep) => void;
+}
+
+/** A string is a section label. */
+export type ItemListRow = ItemMatch | string;
+
+function formatDetails({ item, amount }: ItemMatch): string {
+  return joinDetails(
+    amount ? formatAmount(amount) : getText('addFood.chooseAmount'),
+    amount && formatKcal(calculateNutrients(createItemLoggable(item), amount).kcal),
+    item.kind === 'food' && item.food.brand,
+    item.kind === 'pantry' &&
+      getText('addFood.servingsLeft', {
+        servings: formatServings(calculateServingsLeft(item.pantryItem)),
+      }),
+  );
+}
+
+function ItemRow({ match, state, onStep }: BrowseListProps & { match: ItemMatch }) {
+  const { item, amount } = match;
+  const { name } = getItemSource(item);
+  const isAdded = state.isAdded(item);
+  const openQuantityStep = () => onStep({ name: 'quantity', item, amount: amount ?? undefined });
+
+  return (
+    <FoodRow
+      name={name}
+      badge={item.kind === 'recipe' && item.recipe.isEstimate && <EstimateBadge />}
+      details={formatDetails(match)}
+      onPress={openQuantityStep}
+      actions={
+        <IconButton
+          icon={isAdded ? 'checkmark' : 'add'}
+          label={getText(isAdded ? 'addFood.unlogItem' : 'addFood.logItem', { name })}
+          variant={isAdded ? 'primary' : 'secondary'}
+          diameter={32}
+          onPress={amount ? () => state.toggleItem({ item, amount }) : openQuantityStep}
+        />
+      }
+    />
+  );
+}
+
+function isProductRow(row: ItemListRow): boolean {
+  return (
+    typeof row !== 'string' && row.item.kind !== 'recipe' && isOpenFoodFactsProduct(row.item.food)
+  );
+}
+
+function getRowKey(row: ItemListRow): string {
+  if (typeof row === 'string') return row;
+  return row.item.kind === 'pantry' ? row.item.pantryItem.id : getItemSource(row.item).id;
+}
+
+interface ItemListProps extends BrowseListProps {
+  rows: ItemListRow[];
+  emptyState?: ReactElement;
+  footer?: ReactNode;
+  /** True when `footer` already credits Open Food Facts. */
+  hasCredit?: boolean;
+}
+
+export function ItemList({ rows, emptyState, footer, hasCredit, ...props }: ItemListProps) {
+  return (
+    <BottomSheetFlatList
+      data={rows}
+      keyExtractor={getRowKey}
+      renderItem={({ item: row }: { item: ItemListRow }) =>
+        typeof row === 'string' ? (
+          <SectionLabel>{row}</SectionLabel>
+        ) : (
+          <ItemRow {...props} match={row} />
+        )
+      }
+      ListEmptyComponent={emptyState}
+      ListFooterComponent={
+        <>
+          {footer}
+          {!hasCredit && rows.some(isProductRow) && <OpenFoodFactsCredit />}
+        </>
+      }
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}

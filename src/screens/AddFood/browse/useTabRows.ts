@@ -1,0 +1,57 @@
+import type { Connection } from '../../../db/database';
+import { listFavouriteFoods, listOwnFoods } from '../../../db/repositories/foods';
+import { listStockedFoods } from '../../../db/repositories/pantryItems';
+import { listRecipes } from '../../../db/repositories/recipes';
+import { foods, pantryItems, recipes } from '../../../db/schema/records';
+import type { LogItem } from '../../../domain/logItems';
+import type { Meal } from '../../../domain/records/diaryEntry';
+import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
+import { getText } from '../../../localization/text';
+import {
+  attachLastAmounts,
+  listRecentItems,
+  toFoodItem,
+  toRecipeItem,
+} from '../../../services/diary/itemLists';
+import type { ItemListRow } from './ItemList';
+import type { BrowseTab } from './useBrowseState';
+
+async function listItems(
+  connection: Connection,
+  tab: Exclude<BrowseTab, 'recents'>,
+): Promise<LogItem[]> {
+  switch (tab) {
+    case 'favourites':
+      return (await listFavouriteFoods(connection)).map(toFoodItem);
+    case 'myFoods':
+      return (await listOwnFoods(connection)).map(toFoodItem);
+    case 'recipes':
+      return (await listRecipes(connection)).map(toRecipeItem);
+    case 'pantry':
+      return (await listStockedFoods(connection)).map((stock) => ({ kind: 'pantry', ...stock }));
+  }
+}
+
+function createSection(label: string, rows: ItemListRow[]): ItemListRow[] {
+  return rows.length > 0 ? [label, ...rows] : [];
+}
+
+async function listRecentRows(connection: Connection, meal: Meal): Promise<ItemListRow[]> {
+  const { usual, recent } = await listRecentItems(connection, meal);
+  return [
+    ...createSection(getText(`addFood.usualAt.${meal}`), usual),
+    ...createSection(getText('addFood.recent'), recent),
+  ];
+}
+
+export function useTabRows(tab: BrowseTab, meal: Meal): ItemListRow[] | undefined {
+  return useDatabaseQuery({
+    key: ['addFoodTab', tab, meal],
+    // New entries do not refresh the list, so rows stay where they are while the user taps them.
+    tables: tab === 'pantry' ? [foods, pantryItems] : [foods, recipes],
+    read: async (connection) =>
+      tab === 'recents'
+        ? listRecentRows(connection, meal)
+        : attachLastAmounts(connection, await listItems(connection, tab)),
+  });
+}

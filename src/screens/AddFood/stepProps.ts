@@ -1,0 +1,7 @@
+import type { Destination } from '../../domain/diary';
+
+export interface StepProps {
+  destination: Destination;
+  onDestinationChange: (destination: Destination) => void;
+  onBack: () => void;
+}

@@ -1,3 +1,4 @@
+import { MAX_GRAMS_PER_100 } from '../../src/domain/foodValidation';
 import { MAX_KCAL_PER_100 } from '../../src/domain/limits';
 import { splitIntoWords } from '../../src/domain/words';
 import {
@@ -39,7 +40,10 @@ function convertFood({ usdaFood, everydayFood }: SourceFood): GenericFood {
     kcal100: Math.min(MAX_KCAL_PER_100, Number(convertValue(usdaFood.kcal).toFixed(1))),
     protein100: convertValue(usdaFood.protein),
     carbs100: convertValue(usdaFood.carbs),
-    fat100: convertValue(usdaFood.fat),
+    // Two oils add up to slightly more than 100 g, which the Food Editor would refuse to save.
+    fat100: convertValue(
+      Math.min(usdaFood.fat, MAX_GRAMS_PER_100 - usdaFood.protein - usdaFood.carbs),
+    ),
     fibre100: usdaFood.fibre === null ? null : convertValue(usdaFood.fibre),
     sugar100: usdaFood.sugar === null ? null : convertValue(usdaFood.sugar),
     portions: listPortions(usdaFood, density, everydayFood?.portions ?? []),

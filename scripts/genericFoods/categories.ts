@@ -44,11 +44,17 @@ const CATEGORY_RULES: Record<string, [string, ...Rule[]]> = {
   '1000': ['pork', [/bacon/i, 'bacon'], [/cured, ham/i, 'hams']],
   '1100': [
     'vegetables',
-    [/^catsup/i, 'sauces'],
+    [/^catsup|^yeast/i, 'sauces'],
     [/french fried/i, 'fries'],
     [/^(?:sweet )?potato/i, 'potatoes'],
   ],
-  '1200': ['nuts', PLANT_MILK, [/\bbutter\b/i, 'nut-butters'], [/^seeds/i, 'seeds']],
+  '1200': [
+    'nuts',
+    PLANT_MILK,
+    [/coconut water/i, 'beverages'],
+    [/\bbutter\b/i, 'nut-butters'],
+    [/^seeds/i, 'seeds'],
+  ],
   '1300': ['beef'],
   '1400': [
     'beverages',

@@ -1,30 +1,35 @@
-import { ML_PER_VOLUME_UNIT } from '../../src/domain/mealText/units';
+import { isMeasureUnit, ML_PER_VOLUME_UNIT } from '../../src/domain/mealText/units';
 import type { Portion } from '../../src/domain/records/food';
 import type { Measure, UsdaFood } from './readSources';
 
 const BEVERAGE_GROUP = '1400';
 const DRINK_NAME = new RegExp(
-  '^(?:milk|buttermilk|kefir|eggnog|soymilk|silk .*soymilk|infant formula|lemonade|limeade)\\b' +
-    '|^[^,]*\\b(?:juice|nectar|smoothie|drink)\\b|^nuts, coconut (?:water|milk)|^babyfood, juice',
+  '^(?:milk|buttermilk|kefir|eggnog|infant formula|lemonade|limeade)\\b' +
+    '|soymilk|^[^,]*\\b(?:juice|nectar|smoothie|drink)\\b|^nuts, coconut (?:water|milk)|^babyfood, juice',
   'i',
 );
-const UNDILUTED = /\b(?:powder|dry|dried|mix|concentrate|condensed|undiluted|instant|bars?)\b/i;
+const UNDILUTED =
+  /\b(?:powder|dry|dried|mix|concentrate|condensed|undiluted|instant|bars?|dessert(?=, frozen)|syrup$)\b/i;
 const DILUTED =
-  /(?<!not )\b(?:prepared|reconstituted|diluted|from concentrate|ready-to-(?:drink|feed))\b|includes from/i;
-/** From spirits to syrupy drinks. A measure outside it is whipped, dry or mistyped. */
-const DENSITY_RANGE = { min: 0.9, max: 1.25 };
+  /(?<!not )\b(?:prepared|reconstituted|diluted|from concentrate|ready-to-(?:drink|feed))\b|(?:includes|not) from conc/i;
+/** From milkshakes to liqueurs. A measure outside it is of the dry mix, or mistyped. */
+const DENSITY_RANGE = { min: 0.65, max: 1.3 };
 
 /** A measure that describes a purchase or a laboratory sample, not something to eat. */
 const UNUSABLE_MEASURE =
-  /^(?:lb|unit|recipe|cubic|quart|grams?|g|ml|inch|bird|roast)\b|yield from 1 lb|amount to make|with refuse(?!, weighing)/i;
+  /^(?:lb|unit|recipe|cubic|quart|grams?|g|ml|milliliters?|raw|inch|bird|roast)\b|yield from 1 lb|amount to make|with refuse(?!, weighing)/i;
 const MAX_PORTION_GRAMS = 1000;
+const LATE_PORTION_NAMES = ['oz', 'fl oz', 'can', 'package', 'box', 'pizza', 'pie', 'chicken'];
 const PORTION_NAME_REPLACEMENTS: [RegExp, string][] = [
   [/\(.*|,.*|\s(?:or|with|without|from|excluding|yields?|\d).*/, ''],
   [/^tablespoons?\b/, 'tbsp'],
   [/^teaspoons?\b/, 'tsp'],
   [/^(?:nlea serving|portion|order|entree|individual)\b.*/, 'serving'],
-  [/^(?:each|item)\b.*/, 'piece'],
-  [/^(cup|tbsp|tsp|oz|fl oz|serving|package|piece|slice|container|can|jar|bar)s?\b.*/, '$1'],
+  [/^(?:each|item|regular|junior|thick|bscuit|figaroo|fudge|\w+ cooked)s?\b.*/, 'piece'],
+  [
+    /^(cup|tbsp|tsp|oz|fl oz|serving|package|piece|slice|container|can|jar|bar|envelope)s?\b.*/,
+    '$1',
+  ],
   [/^pattie$/, 'patty'],
   [/(patt|pastr|berr|cherr|fr|cand)ies$/, '$1y'],
   [/(lea|hal)ves$/, '$1f'],
@@ -74,20 +79,25 @@ function convertMeasure(measure: Measure, density: number | null): Portion[] {
   ];
 }
 
-/** Lists `usualPortions` first, then the table's measures under other names. Ounces come last. */
+/** An ounce or a whole package is a poor default amount, so these follow the other portions. */
+function getSortRank({ name }: Portion): number {
+  return LATE_PORTION_NAMES.indexOf(name);
+}
+
+/** Lists `usualPortions`, then the table's measures; a food with usual portions needs only units. */
 export function listPortions(
   food: UsdaFood,
   density: number | null,
   usualPortions: Portion[],
 ): Portion[] {
-  const tablePortions = food.measures.flatMap((measure) => convertMeasure(measure, density));
-  const portions = [
-    ...usualPortions,
+  const tablePortions = [
+    ...food.measures.flatMap((measure) => convertMeasure(measure, density)),
     ...(density ? [{ name: 'cup', amount: 237 }] : []),
-    ...tablePortions,
-  ].filter(({ name, amount }, index, all) => {
-    return amount > 0 && all.findIndex((other) => other.name === name) === index;
-  });
-  const isOunce = ({ name }: Portion) => name === 'oz' || name === 'fl oz';
-  return [...portions.filter((portion) => !isOunce(portion)), ...portions.filter(isOunce)];
+  ]
+    .filter(({ name }) => usualPortions.length === 0 || isMeasureUnit(name))
+    .sort((first, second) => getSortRank(first) - getSortRank(second));
+  return [...usualPortions, ...tablePortions].filter(
+    ({ name, amount }, index, portions) =>
+      amount > 0 && portions.findIndex((other) => other.name === name) === index,
+  );
 }

@@ -1,13 +1,15 @@
 const REPLACEMENTS: [RegExp, string][] = [
   // A leading class that the rest of the description makes obvious: "Fish, salmon".
   [/^(?:(?:alcoholic beverages?|beverages|crustaceans|fish|game meat|mollusks), )+/i, ''],
-  [/^(?:Nuts|Seeds|Snacks|Spices), |^Candies, (?=[A-Z]{3})/, ''],
+  [/^(?:Nuts|Seeds|Snacks?|Spices), |^Candies, (?=[A-Z]{3})/, ''],
   [/\s*\(includes (?:foods for )?USDA[^)]*\)/gi, ''],
   [/^Cereals ready-to-eat,/, 'Cereal,'],
   [/^Babyfood/, 'Baby food'],
   [/^Fast foods?, (.+)/i, '$1 (fast food)'],
   [/^Carbonated(?: beverage)?,/i, 'Soft drink,'],
-  [/, broilers? or fryers/, ''],
+  [/^Distilled,/i, 'Spirits,'],
+  [/, (?:broilers? or fryers|variety meats and by-products)/, ''],
+  [/^Pork, fresh,/, 'Pork,'],
   [/separable lean/g, 'lean'],
   [/, (?:all grades|all classes|mature seeds|year round average|NFS)/g, ''],
   // The manufacturer before its own brand: "KELLOGG, KELLOGG'S Corn Flakes".

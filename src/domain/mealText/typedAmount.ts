@@ -1,6 +1,6 @@
 import { createFoodLoggable, type Amount, type AmountUnit } from '../amounts';
 import { MAX_QUANTITY } from '../limits';
-import type { Food } from '../records/food';
+import type { Food, Portion } from '../records/food';
 import { splitIntoStems } from '../words';
 import {
   GRAMS_PER_WEIGHT_UNIT,
@@ -15,7 +15,7 @@ export const COUNT_UNIT = 'count';
 
 export interface TypedAmount {
   quantity: number;
-  /** A result of `parseUnit`, `COUNT_UNIT`, or null for a bare number. */
+  /** A result of `parseUnit`, a portion's name, `COUNT_UNIT`, or null for a bare number. */
   unit: string | null;
 }
 
@@ -87,7 +87,9 @@ function convertAmount(food: Food, { quantity, unit }: TypedAmount): Amount | nu
   if (unit === null || unit === COUNT_UNIT) return resolveCount(food, servings, quantity);
 
   const isOunce = unit.endsWith('oz');
-  const serving = servings.find((candidate) => getServingUnit(candidate) === unit);
+  const serving =
+    servings.find(({ servingName }) => servingName === unit) ??
+    servings.find((candidate) => getServingUnit(candidate) === unit);
   if (serving && !isOunce) return { ...serving, quantity };
   if (unit === 'serving') return servings[0] ? { ...servings[0], quantity } : null;
   if (unit === 'piece') {
@@ -104,4 +106,21 @@ function convertAmount(food: Food, { quantity, unit }: TypedAmount): Amount | nu
 export function resolveTypedAmount(food: Food, typedAmount: TypedAmount): Amount | null {
   const amount = convertAmount(food, typedAmount);
   return amount && amount.quantity > 0 && amount.quantity <= MAX_QUANTITY ? amount : null;
+}
+
+/** Makes a count refer to the portion that `query` names: "3 cucumber slices" is not 3 cucumbers. */
+export function applyPortionInQuery(food: Food, query: string, amount: TypedAmount): TypedAmount {
+  const isCount =
+    amount.unit === COUNT_UNIT ||
+    (amount.unit === null && amount.quantity < MIN_BARE_BASIS_QUANTITY);
+  if (!isCount) return amount;
+
+  const isNamedIn = (text: string, { name }: Portion) => {
+    const textStems = splitIntoStems(text);
+    return splitIntoStems(name).every((stem) => textStems.includes(stem));
+  };
+  const portion = food.portions.find(
+    (candidate) => isNamedIn(query, candidate) && !isNamedIn(food.name, candidate),
+  );
+  return portion ? { ...amount, unit: portion.name } : amount;
 }

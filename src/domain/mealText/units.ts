@@ -32,7 +32,6 @@ const UNIT_ALIASES: Record<string, string[]> = {
   'fl oz': ['floz', 'fluid ounce'],
   tbsp: ['tbs', 'tablespoon'],
   tsp: ['teaspoon'],
-  large: ['big'],
   slice: ['rasher'],
   serving: ['portion'],
   piece: ['pc', 'pcs'],

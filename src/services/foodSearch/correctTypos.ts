@@ -1,5 +1,6 @@
-import { createQueryTerm, type QueryTerm } from './queryTerms';
-import { findStemIndexes, type SearchIndex } from './searchIndex';
+import { PRIORS } from './priors';
+import type { QueryTerm } from './queryTerms';
+import { findStemIndexes, getFirstPrior, type SearchIndex } from './searchIndex';
 
 /** A shorter word is one edit away from too many others. */
 const MIN_CORRECTED_LENGTH = 5;
@@ -23,24 +24,22 @@ function isOneEditApart(first: string, second: string): boolean {
 
 function correctTerm(indexes: SearchIndex[], term: QueryTerm): QueryTerm {
   const isKnown = indexes.some((index) => findStemIndexes(index, term).length > 0);
-  if (isKnown || term.word.length < MIN_CORRECTED_LENGTH) return term;
+  if (isKnown || term.stem.length < MIN_CORRECTED_LENGTH) return term;
 
-  const firstLetter = createQueryTerm(term.word.charAt(0));
-  let correction = { stem: '', entryCount: 0 };
+  const sameInitial = { ...term, prefix: term.stem.charAt(0) };
+  // Only words of everyday and saved foods qualify, or "latte" would find a late harvest wine.
+  let correction: { stem: string; prior: number } = { stem: '', prior: PRIORS.maxOrdinary };
   for (const index of indexes) {
-    for (const stemIndex of findStemIndexes(index, firstLetter)) {
+    for (const stemIndex of findStemIndexes(index, sameInitial)) {
       const stem = index.stems[stemIndex] ?? '';
-      const entryCount = index.postings[stemIndex]?.length ?? 0;
-      if (entryCount > correction.entryCount && isOneEditApart(term.stem, stem)) {
-        correction = { stem, entryCount };
-      }
+      const prior = isOneEditApart(term.stem, stem) ? getFirstPrior(index, stemIndex) : 0;
+      if (prior > correction.prior) correction = { stem, prior };
     }
   }
-  const { stem } = correction;
-  return stem ? { word: stem, stem, irregularStems: [] } : term;
+  return correction.stem ? { stem: correction.stem, prefix: null, irregularStems: [] } : term;
 }
 
-/** Replaces each term that no index knows with the most frequent stem that is one edit away. */
+/** Replaces each term that no index knows with a stem that is one edit away, if there is one. */
 export function correctTypos(indexes: SearchIndex[], terms: QueryTerm[]): QueryTerm[] {
   return terms.map((term) => correctTerm(indexes, term));
 }

@@ -2,21 +2,30 @@ import { getStem, listIrregularStems, splitIntoWords } from '../../domain/words'
 
 const MAX_QUERY_LENGTH = 200;
 const STOP_WORDS = new Set(['and', 'in', 'of', 'the', 'with']);
+/** Before the last word, "egg" or "oat" is complete, but "choc" may be an abbreviation. */
+const MIN_ABBREVIATION_LENGTH = 4;
 
-/** A term matches a word that has the same stem, and partly matches one that it is a prefix of. */
 export interface QueryTerm {
-  word: string;
+  /** Matches a word with this stem fully. */
   stem: string;
-  /** Stems of the other spellings that `word` is a prefix of: "yogh" leads to "yogurt". */
+  /** Matches a word that starts with it partly. Null if the term must be a whole word. */
+  prefix: string | null;
+  /** Stems of the other spellings that start with `prefix`: "yogh" leads to "yogurt". */
   irregularStems: string[];
 }
 
-export function createQueryTerm(word: string): QueryTerm {
-  return { word, stem: getStem(word), irregularStems: listIrregularStems(word) };
+function createQueryTerm(word: string, isLastWord: boolean): QueryTerm {
+  const isPrefix = isLastWord || word.length >= MIN_ABBREVIATION_LENGTH;
+  return {
+    stem: getStem(word),
+    prefix: isPrefix ? word : null,
+    irregularStems: isPrefix ? listIrregularStems(word) : [],
+  };
 }
 
 export function parseQuery(query: string): QueryTerm[] {
-  const words = [...new Set(splitIntoWords(query.slice(0, MAX_QUERY_LENGTH)))];
-  const significantWords = words.filter((word) => !STOP_WORDS.has(word));
-  return (significantWords.length > 0 ? significantWords : words).map(createQueryTerm);
+  const allWords = [...new Set(splitIntoWords(query.slice(0, MAX_QUERY_LENGTH)))];
+  const significantWords = allWords.filter((word) => !STOP_WORDS.has(word));
+  const words = significantWords.length > 0 ? significantWords : allWords;
+  return words.map((word) => createQueryTerm(word, word === allWords.at(-1)));
 }

@@ -10,6 +10,9 @@ export const DEFAULT_RESULT_LIMIT = 30;
 /** However many saved foods match, the best built-in food stays on the first screen. */
 const MAX_INDEX_OF_BEST_GENERIC_FOOD = 5;
 
+/** Word order counts only here, to tell "chocolate milk" from "milk chocolate". */
+const SAME_NAME_BONUS = 25;
+
 export interface FoodMatch {
   food: Food;
   prior: number;
@@ -37,7 +40,12 @@ function findGenericMatches(savedFoods: SavedFoodIndex, terms: QueryTerm[], limi
   });
 }
 
-function findFoodMatches(savedFoods: SavedFoodIndex, terms: QueryTerm[], limit: number) {
+function findFoodMatches(
+  savedFoods: SavedFoodIndex,
+  query: string,
+  terms: QueryTerm[],
+  limit: number,
+) {
   const genericMatches = findGenericMatches(savedFoods, terms, limit);
   const matchesById = new Map<string, FoodMatch>();
   findMatches(savedFoods.index, terms, limit).forEach(({ itemIndex, relevance }) => {
@@ -49,7 +57,13 @@ function findFoodMatches(savedFoods: SavedFoodIndex, terms: QueryTerm[], limit: 
     if (match.relevance >= savedRelevance) matchesById.set(match.food.id, match);
   });
 
-  const matches = [...matchesById.values()].sort(compareScores);
+  const matches = [...matchesById.values()];
+  const typedName = query.trim().toLowerCase();
+  matches.forEach((match) => {
+    if (match.food.name.toLowerCase() === typedName) match.relevance += SAME_NAME_BONUS;
+  });
+  matches.sort(compareScores);
+
   const bestGenericId = genericMatches[0]?.food.id;
   const bestGenericIndex = matches.findIndex(({ food }) => food.id === bestGenericId);
   if (bestGenericIndex > MAX_INDEX_OF_BEST_GENERIC_FOOD) {
@@ -61,10 +75,10 @@ function findFoodMatches(savedFoods: SavedFoodIndex, terms: QueryTerm[], limit: 
 /** Ranks built-in and saved foods, best first. Typos are corrected only if nothing matches. */
 export function rankFoods(savedFoods: SavedFoodIndex, query: string, limit: number): FoodMatch[] {
   const terms = parseQuery(query);
-  const matches = findFoodMatches(savedFoods, terms, limit);
+  const matches = findFoodMatches(savedFoods, query, terms, limit);
   if (matches.length > 0) return matches;
 
   const correctedTerms = correctTypos([loadGenericFoodIndex(), savedFoods.index], terms);
   const hasCorrection = correctedTerms.some((term, termIndex) => term !== terms[termIndex]);
-  return hasCorrection ? findFoodMatches(savedFoods, correctedTerms, limit) : [];
+  return hasCorrection ? findFoodMatches(savedFoods, query, correctedTerms, limit) : [];
 }

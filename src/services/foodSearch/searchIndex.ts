@@ -59,17 +59,23 @@ export function addEntry(
 
 /** Returns the indexes in `index.stems` of the stems that `term` matches, fully or as a prefix. */
 export function findStemIndexes({ stems }: SearchIndex, term: QueryTerm): number[] {
+  const start = term.prefix === null ? 0 : findLowerBound(stems, term.prefix);
+  const end = term.prefix === null ? 0 : findLowerBound(stems, `${term.prefix}\uffff`);
   const stemIndexes: number[] = [];
-  const end = findLowerBound(stems, `${term.word}\uffff`);
-  for (let stemIndex = findLowerBound(stems, term.word); stemIndex < end; stemIndex++) {
-    stemIndexes.push(stemIndex);
-  }
+  for (let stemIndex = start; stemIndex < end; stemIndex++) stemIndexes.push(stemIndex);
+
   for (const stem of [term.stem, ...term.irregularStems]) {
-    if (stem.startsWith(term.word)) continue;
     const stemIndex = findLowerBound(stems, stem);
-    if (stems[stemIndex] === stem) stemIndexes.push(stemIndex);
+    const isListed = stemIndex >= start && stemIndex < end;
+    if (!isListed && stems[stemIndex] === stem) stemIndexes.push(stemIndex);
   }
   return stemIndexes;
+}
+
+/** Returns the prior of the first item that was indexed with the stem. */
+export function getFirstPrior(index: SearchIndex, stemIndex: number): number {
+  const entryIndex = (index.postings[stemIndex]?.[0] ?? 0) >> WEIGHT_BITS;
+  return index.priors[index.itemIndexes[entryIndex] ?? 0] ?? 0;
 }
 
 interface EntryMatches {

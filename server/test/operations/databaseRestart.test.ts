@@ -2,7 +2,7 @@ import { describe, expect, onTestFinished } from 'vitest';
 import { executeMaintenanceStatement, getDatabaseName } from '../../dev/localDatabase.js';
 import { runTransaction } from '../../src/db/database.js';
 import { it } from '../support/fixtures.js';
-import { holdUserLock, terminateBackends } from '../support/postgres.js';
+import { startBlockedPush, terminateBackends } from '../support/postgres.js';
 import { buildRecord } from '../support/records.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -21,23 +21,18 @@ describe('a database restart', () => {
     expect(await user.pullAll()).toEqual([record]);
   });
 
-  it('answers 503 to a push in flight and accepts its retry', async ({
+  it('answers 503 to a push in flight and accepts the next', async ({
     testDatabase,
     server,
     user,
   }) => {
-    const lock = await holdUserLock(testDatabase.url, user.userId);
-    const pendingPush = user.http
-      .post('/sync')
-      .send({ syncGeneration: 1, records: [record] })
-      .then();
-    await lock.waitUntilBlocking();
-    await lock.client.query(
+    const push = await startBlockedPush(testDatabase.url, user.userId, user);
+    await push.lockClient.query(
       'select pg_terminate_backend(pid) from pg_locks where not granted and pg_backend_pid() = any (pg_blocking_pids(pid))',
     );
 
-    expect((await pendingPush).body.error.code).toBe('database_unavailable');
-    await lock.release();
+    expect((await push.response).body.error.code).toBe('database_unavailable');
+    await push.releaseLock();
     expect(await user.pushForStatuses([record])).toEqual(['applied']);
     expect(server.database.$client.idleCount).toBe(server.database.$client.totalCount);
   });

@@ -4,8 +4,7 @@ import { afterAll, beforeAll, describe, expect, onTestFinished } from 'vitest';
 import { buildEmail, buildReceipt, createApiClient } from '../support/apiClient.js';
 import { it } from '../support/fixtures.js';
 import { SERVER_DIRECTORY, spawnNode } from '../support/nodeProcess.js';
-import { holdUserLock } from '../support/postgres.js';
-import { buildRecord } from '../support/records.js';
+import { startBlockedPush } from '../support/postgres.js';
 import { startSmtpListener } from '../support/smtpListener.js';
 
 /** A sibling of `dist`, so that the build finds `node_modules` and `drizzle` the same way. */
@@ -92,16 +91,14 @@ describe('the production build', () => {
   }) => {
     const serverProcess = await spawnProductionServer({ DATABASE_URL: testDatabase.url });
     const client = createApiClient(await serverProcess.waitUntilListening(), user);
-    const lock = await holdUserLock(testDatabase.url, user.userId);
-    const pendingPush = client.pushForStatuses([buildRecord()]);
-    await lock.waitUntilBlocking();
+    const push = await startBlockedPush(testDatabase.url, user.userId, client);
 
     const exitCode = serverProcess.stop();
     await expect.poll(serverProcess.getOutput).toContain('Shutting down');
     await expect(client.pull()).rejects.toThrow();
-    await lock.release();
+    await push.releaseLock();
 
-    expect(await pendingPush).toEqual(['applied']);
+    expect((await push.response).body.results).toMatchObject([{ status: 'applied' }]);
     expect(await exitCode).toBe(0);
   });
 });

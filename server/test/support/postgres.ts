@@ -1,6 +1,8 @@
 import pg from 'pg';
 import { expect, onTestFinished } from 'vitest';
 import { executeMaintenanceStatement, getDatabaseName } from '../../dev/localDatabase.js';
+import type { ApiClient } from './apiClient.js';
+import { buildRecord } from './records.js';
 
 /** Ends the connections to this one database as a restart would, leaving other databases alone. */
 export function terminateBackends(databaseUrl: string): Promise<void> {
@@ -11,11 +13,9 @@ export function terminateBackends(databaseUrl: string): Promise<void> {
   );
 }
 
-/** Holds the user's row lock, so that a push stays in flight until `release` is called. */
-export async function holdUserLock(databaseUrl: string, userId: string) {
+/** Starts a push that stays in flight, waiting for the user's row lock, until `releaseLock`. */
+export async function startBlockedPush(databaseUrl: string, userId: string, { http }: ApiClient) {
   const client = new pg.Client(databaseUrl);
-  // terminateBackends ends this connection too.
-  client.on('error', () => undefined);
   await client.connect();
   onTestFinished(() => client.end());
   await client.query('begin');
@@ -28,9 +28,11 @@ export async function holdUserLock(databaseUrl: string, userId: string) {
     return blockedLocks.rowCount;
   }
 
-  return {
-    client,
-    waitUntilBlocking: () => expect.poll(countBlockedQueries).toBeGreaterThan(0),
-    release: () => client.query('commit'),
-  };
+  // supertest sends a request when `then` is called.
+  const response = http
+    .post('/sync')
+    .send({ syncGeneration: 1, records: [buildRecord()] })
+    .then();
+  await expect.poll(countBlockedQueries).toBeGreaterThan(0);
+  return { response, lockClient: client, releaseLock: () => client.query('commit') };
 }

@@ -3,7 +3,7 @@ import { describe, expect } from 'vitest';
 import { users } from '../../src/db/schema.js';
 import { it } from '../support/fixtures.js';
 import { spawnTypeScript } from '../support/nodeProcess.js';
-import { holdUserLock } from '../support/postgres.js';
+import { startBlockedPush } from '../support/postgres.js';
 import { buildRecord, buildTombstone } from '../support/records.js';
 
 const record = buildRecord();
@@ -43,16 +43,11 @@ describe('a push that is waiting for the lock', () => {
   ] as const)(
     'is refused when %s is deleted first',
     async ([, statement, expectedStatus], { testDatabase, user }) => {
-      const lock = await holdUserLock(testDatabase.url, user.userId);
-      const pendingPush = user.http
-        .post('/sync')
-        .send({ syncGeneration: 1, records: [record] })
-        .then();
-      await lock.waitUntilBlocking();
-      await lock.client.query(statement, [user.userId]);
-      await lock.release();
+      const push = await startBlockedPush(testDatabase.url, user.userId, user);
+      await push.lockClient.query(statement, [user.userId]);
+      await push.releaseLock();
 
-      expect((await pendingPush).status).toBe(expectedStatus);
+      expect((await push.response).status).toBe(expectedStatus);
     },
   );
 });

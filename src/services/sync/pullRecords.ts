@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Transaction } from '../../db/database';
 import { adoptRecords } from './adoptRecords';
-import { findProfileToHold, releaseHeldProfile } from './setupConflict';
+import { findProfileToHold, overwriteSharedTargetSets, releaseHeldProfile } from './setupConflict';
 import { syncRecordSchema } from './syncRecord';
 import { SyncFailureError, type SendSyncRequest, type SyncRun } from './syncRun';
 import type { SyncState } from './syncState';
@@ -32,6 +32,7 @@ async function storePage(
   page: Page,
 ): Promise<Partial<SyncState>> {
   const profileToHold = findProfileToHold(state, page.records);
+  if (state.isFirstRestore) await overwriteSharedTargetSets(transaction, page.records);
   await adoptRecords(
     transaction,
     page.records.filter((record) => record !== profileToHold),

@@ -34,6 +34,22 @@ export function findProfileToHold(
   return pulledRecords.find((record) => record.type === 'profile' && parseProfile(record));
 }
 
+/**
+ * Target sets are never edited, so one that both sides hold is the account's, whichever `updatedAt`
+ * is later. Overwriting the device's copy makes it clean.
+ */
+export async function overwriteSharedTargetSets(
+  transaction: Transaction,
+  pulledRecords: readonly SyncRecord[],
+): Promise<void> {
+  const targetSets = pulledRecords.filter(({ type, deleted }) => type === 'targetSet' && !deleted);
+  await writeServerRecords(
+    transaction,
+    'targetSet',
+    targetSets.flatMap((record) => parseSyncRecord(record) ?? []),
+  );
+}
+
 /** Target sets are not pushed during a conflict, so the dirty ones are the device's own. */
 export async function readSetupConflict(
   connection: Connection,

@@ -1,0 +1,141 @@
+import { runInThisContext } from 'node:vm';
+
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { listTargetSets } from '../../../src/db/repositories/targetSets';
+import { callApi } from '../../../src/services/api/callApi';
+import { buildProfile, buildTargetSet } from '../../support/builders';
+import type { TestServices } from '../../support/createTestServices';
+import { createOnboardedServices, openScreen, renderApp } from '../../support/renderApp';
+import { setUpTestServer } from '../../support/sync/setUpTestServer';
+import { fetchLatestCode } from '../../support/sync/startTestServer';
+import { createEmail } from '../../support/sync/syncDevice';
+
+const { createSignedInDevice, getServer } = setUpTestServer();
+
+const SERVER_WAIT = { timeout: 20_000 };
+
+let email: string;
+let services: TestServices;
+
+beforeAll(() => {
+  // Expo's fetch needs its native module, so these tests use Node's.
+  globalThis.fetch = runInThisContext('fetch');
+});
+
+beforeEach(async () => {
+  email = createEmail();
+  services = await createOnboardedServices({ apiUrl: getServer().apiUrl });
+});
+
+const findText = (text: string | RegExp) => screen.findByText(text, {}, SERVER_WAIT);
+const findButton = (name: string | RegExp) => screen.findByRole('button', { name }, SERVER_WAIT);
+const pressButton = async (name: string) => fireEvent.press(await findButton(name));
+
+async function openAccount(): Promise<void> {
+  await renderApp(services);
+  await openScreen('Account');
+}
+
+async function requestCode(typedEmail = email): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText('Email'), typedEmail);
+  await pressButton('Send code');
+}
+
+async function signIn(formatCode = (code: string) => code): Promise<void> {
+  await requestCode();
+  const codeInput = await screen.findByLabelText('6-digit code', {}, SERVER_WAIT);
+  fireEvent.changeText(codeInput, formatCode(await fetchLatestCode(getServer().apiUrl, email)));
+}
+
+async function openSignedInAccount(): Promise<void> {
+  await openAccount();
+  await signIn();
+  await findText('Backup is up to date');
+}
+
+it('offers backup files in a build without a server', async () => {
+  services = await createOnboardedServices();
+
+  await openAccount();
+
+  expect(await findButton('Go to backup files')).toBeOnTheScreen();
+});
+
+it('shows an error under an invalid address and keeps it', async () => {
+  await openAccount();
+
+  await requestCode('sam@');
+
+  expect(await findText(/Enter an email address/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('sam@');
+});
+
+it('signs in as soon as a sentence with the code is pasted', async () => {
+  await openAccount();
+
+  await signIn((code) => `Your code is ${code.slice(0, 3)} ${code.slice(3)}.`);
+
+  expect(await findText('Backup is up to date')).toBeOnTheScreen();
+});
+
+it('accepts the right code pasted after a wrong one', async () => {
+  await openAccount();
+  await signIn((code) => (code === '000000' ? '111111' : '000000'));
+  await findText(/That code is wrong or has expired/);
+
+  const codeInput = screen.getByLabelText('6-digit code');
+  fireEvent.changeText(
+    codeInput,
+    codeInput.props.value + (await fetchLatestCode(getServer().apiUrl, email)),
+  );
+
+  expect(await findText('Backup is up to date')).toBeOnTheScreen();
+});
+
+it('allows a new code after 60 seconds', async () => {
+  await openAccount();
+  await requestCode();
+  expect(await findButton('Send a new code in 60 s')).toBeDisabled();
+
+  services.clock.advanceMs(60_000);
+
+  expect(await findButton('Send a new code')).toBeEnabled();
+});
+
+it('says that sync is unavailable while offline', async () => {
+  await openSignedInAccount();
+
+  act(() => services.network.setOnline(false));
+
+  expect(await findText('Sync unavailable')).toBeOnTheScreen();
+});
+
+it('syncs on resume, and asks to sign in again after a 401', async () => {
+  const addEventListener = jest.spyOn(AppState, 'addEventListener');
+  await openSignedInAccount();
+  await act(() => callApi(services, (client) => client.POST('/auth/logout')));
+
+  await act(async () => addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+
+  expect(await findText(/You’ve been signed out/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(email);
+});
+
+it('keeps the targets of this phone when the user chooses them', async () => {
+  const oldDevice = await createSignedInDevice(email);
+  await oldDevice.save('profile', buildProfile());
+  await oldDevice.save('targetSet', buildTargetSet({ kcal: 1800, effectiveFrom: '2027-01-05' }));
+  await oldDevice.sync();
+  await openAccount();
+  await signIn();
+
+  fireEvent.press(await screen.findByRole('radio', { name: /From this phone/ }, SERVER_WAIT));
+  await pressButton('Keep these targets');
+
+  await findText('Backup is up to date');
+  await waitFor(async () =>
+    expect((await services.database.read(listTargetSets))[0]?.kcal).toBe(2100),
+  );
+});

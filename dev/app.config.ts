@@ -14,5 +14,6 @@ export default {
   platforms: ['ios', 'android', 'web'],
   ios: { ...releaseConfig.ios, bundleIdentifier: 'app.trendplate.dev' },
   android: { ...releaseConfig.android, package: 'app.trendplate.dev' },
-  web: { favicon: releaseConfig.icon },
+  // Expo resolves a relative favicon path against the working directory.
+  web: { favicon: require.resolve('../src/assets/icon.png') },
 } satisfies ExpoConfig;

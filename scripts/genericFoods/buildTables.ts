@@ -4,14 +4,11 @@ import { splitIntoWords } from '../../src/domain/words';
 import {
   encodeRow,
   type GenericFood,
+  type GenericFoodIndex,
   type GenericFoodTable,
 } from '../../src/services/foodSearch/genericFoodRow';
 import { PRIORS } from '../../src/services/foodSearch/priors';
-import {
-  addEntry,
-  createSearchIndex,
-  type SearchIndex,
-} from '../../src/services/foodSearch/searchIndex';
+import { addEntry, createSearchIndex } from '../../src/services/foodSearch/searchIndex';
 import { calculateStemWeights } from '../../src/services/foodSearch/stemWeights';
 import { findCategory } from './categories';
 import { calculateDrinkDensity, listPortions } from './portions';
@@ -91,12 +88,13 @@ function readSourceFoods(): SourceFood[] {
   return [...everydaySources, ...[...usdaFoods.values()].map((usdaFood) => ({ usdaFood }))];
 }
 
-export function buildTables(): { table: GenericFoodTable; index: SearchIndex } {
-  const index = createSearchIndex();
+export function buildTables(): { table: GenericFoodTable; index: GenericFoodIndex } {
+  const index = { ...createSearchIndex(), everydayEntryCount: 0 };
   const foods = readSourceFoods().map((source, rowIndex) => {
     const food = convertFood(source);
     index.priors.push(calculatePrior(source, food.name));
     listEntries(source, food).forEach((stemWeights) => addEntry(index, rowIndex, stemWeights));
+    if (source.everydayFood) index.everydayEntryCount = index.itemIndexes.length;
     return food;
   });
   const categories = [...new Set(foods.map(({ category }) => category))];

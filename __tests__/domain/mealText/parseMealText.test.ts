@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 
-import { MAX_MEAL_TEXT_LENGTH, parseMealText } from '../../../src/domain/mealText/parseMealText';
+import {
+  MAX_MEAL_TEXT_LENGTH,
+  MAX_SEGMENT_COUNT,
+  parseMealText,
+} from '../../../src/domain/mealText/parseMealText';
 
 function listSegmentTexts(text: string): string[] {
   return parseMealText(text, '.').map((segment) => segment.text);
@@ -73,6 +77,11 @@ describe('parseMealText', () => {
 
   it('cuts off overlong text', () => {
     expect(listSegmentTexts('x'.repeat(1_000_000))).toEqual(['x'.repeat(MAX_MEAL_TEXT_LENGTH)]);
+  });
+
+  it('leaves the rest of an overlong list in its last segment', () => {
+    const texts = listSegmentTexts('egg, '.repeat(MAX_SEGMENT_COUNT + 2));
+    expect(texts.slice(MAX_SEGMENT_COUNT - 1)).toEqual(['egg, egg, egg']);
   });
 
   it('keeps every item of a list', () => {

@@ -1,11 +1,14 @@
 import { parseAmountText, type AmountText } from './parseAmountText';
 
 export const MAX_MEAL_TEXT_LENGTH = 500;
+/** Each segment costs several searches. The last one takes the rest of the text. */
+export const MAX_SEGMENT_COUNT = 20;
 
-/** A comma that is not between two digits, or another separator of list items. */
-const SEPARATOR =
-  /,(?!\d)|[;\n]|\s\+\s|\s(?:and|with|&)\s(?=\d[\d.,/]*(?:[a-z]{0,4}\s)\s*[a-z]|an?\s(?!half))/i;
-const COMMA_BEFORE_DIGIT = /(\D),(?=\d)/g;
+/** Every comma except one between two digits. */
+const SEPARATING_COMMA = /(^|\D),+|,+(?!\d)/g;
+/** "and" and "with" are part of many names, so they separate only before an amount and a food. */
+const CONJUNCTION = /\s(?:and|with|&)\s(?=\d[\d.,/]*[a-z]{0,4}\s+[a-z]|an?\s(?!half))/gi;
+const SEPARATOR = /[;\n]|\s\+\s/;
 
 export interface MealTextSegment extends AmountText {
   text: string;
@@ -16,11 +19,15 @@ export interface MealTextSegment extends AmountText {
  * food or two depends on the foods that exist, so joining segments is left to the caller.
  */
 export function parseMealText(text: string, decimalSeparator: string): MealTextSegment[] {
-  return text
+  const texts = text
     .slice(0, MAX_MEAL_TEXT_LENGTH)
-    .replace(COMMA_BEFORE_DIGIT, '$1, ')
+    .replace(SEPARATING_COMMA, '$1;')
+    .replace(CONJUNCTION, ';')
     .split(SEPARATOR)
     .map((segment) => segment.trim())
-    .filter((segment) => segment !== '')
+    .filter(Boolean);
+  const remainder = texts.splice(MAX_SEGMENT_COUNT - 1).join(', ');
+  return [...texts, remainder]
+    .filter(Boolean)
     .map((segment) => ({ text: segment, ...parseAmountText(segment, decimalSeparator) }));
 }

@@ -1,5 +1,6 @@
 import { deriveGenericFoodId } from '../../domain/ids';
 import type { Food } from '../../domain/records/food';
+import type { SearchIndex } from './searchIndex';
 
 /** A built-in food as the table stores it. Its id is derived from `tableNumber` on decoding. */
 export type GenericFood = { tableNumber: string } & Pick<
@@ -21,6 +22,9 @@ export interface GenericFoodTable {
   categories: Food['category'][];
   rows: string[];
 }
+
+/** Item indexes are row indexes of the table. The entries of the everyday foods come first. */
+export type GenericFoodIndex = SearchIndex & { everydayEntryCount: number };
 
 const FIELD_SEPARATOR = '|';
 const PORTION_SEPARATOR = '=';

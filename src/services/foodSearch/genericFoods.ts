@@ -1,6 +1,5 @@
 import type { Food } from '../../domain/records/food';
-import { decodeRow, type GenericFoodTable } from './genericFoodRow';
-import type { SearchIndex } from './searchIndex';
+import { decodeRow, type GenericFoodIndex, type GenericFoodTable } from './genericFoodRow';
 
 // `scripts/buildGenericFoods.ts` writes both files. `require` defers them until the first search.
 
@@ -8,9 +7,8 @@ export function loadGenericFoodTable(): GenericFoodTable {
   return require('./genericFoods.generated.json') as GenericFoodTable;
 }
 
-/** The index's item indexes are row indexes of the table. */
-export function loadGenericFoodIndex(): SearchIndex {
-  return require('./genericFoodIndex.generated.json') as SearchIndex;
+export function loadGenericFoodIndex(): GenericFoodIndex {
+  return require('./genericFoodIndex.generated.json') as GenericFoodIndex;
 }
 
 const foodsByRowIndex = new Map<number, Food>();

@@ -3,7 +3,7 @@ import { isMeasureUnit } from '../../domain/mealText/units';
 import type { Food } from '../../domain/records/food';
 import { splitIntoStems, splitIntoWords } from '../../domain/words';
 import type { FoodSearch } from './foodSearch';
-import { findClosestMatch, isExactMatch } from './matchQuality';
+import { isExactMatch } from './matchQuality';
 import { getHeadStem } from './stemWeights';
 
 /** The spaces at both ends make a substring search match whole words only. */

@@ -28,10 +28,20 @@ function createSavedMatch(savedFoods: SavedFoodIndex, itemIndex: number, relevan
   return food && { food, prior: savedFoods.index.priors[itemIndex] ?? 0, relevance };
 }
 
+/** One or two letters match thousands of foods, but the everyday ones usually fill the list. */
+function findGenericRows(terms: QueryTerm[], limit: number) {
+  const index = loadGenericFoodIndex();
+  if (terms.every(({ stem }) => stem.length <= 2)) {
+    const everydayMatches = findMatches(index, terms, limit, index.everydayEntryCount);
+    if (everydayMatches.length === limit) return everydayMatches;
+  }
+  return findMatches(index, terms, limit);
+}
+
 /** A saved copy replaces its built-in twin, and so is found by the twin's synonyms too. */
 function findGenericMatches(savedFoods: SavedFoodIndex, terms: QueryTerm[], limit: number) {
   const index = loadGenericFoodIndex();
-  return findMatches(index, terms, limit).map(({ itemIndex, relevance }): FoodMatch => {
+  return findGenericRows(terms, limit).map(({ itemIndex, relevance }): FoodMatch => {
     const food = getGenericFood(itemIndex);
     const savedIndex = savedFoods.findItemIndex(food.id);
     const savedMatch =

@@ -4,7 +4,7 @@ import type { QueryTerm } from './queryTerms';
 export interface SearchIndex {
   /** Sorted, so that the stems with one prefix are adjacent. */
   stems: string[];
-  /** For each stem, `entryIndex << WEIGHT_BITS | weight` of each entry that contains it. */
+  /** For each stem, `entryIndex << WEIGHT_BITS | weight` of each entry with it, ascending. */
   postings: number[][];
   /** For each entry (a name or a synonym), the index of its item. */
   itemIndexes: number[];
@@ -85,8 +85,7 @@ interface EntryMatches {
 }
 
 /** Indexed loops and typed arrays keep this within a frame on an engine without a JIT compiler. */
-function matchEntries(index: SearchIndex, terms: QueryTerm[]): EntryMatches {
-  const entryCount = index.itemIndexes.length;
+function matchEntries(index: SearchIndex, terms: QueryTerm[], entryCount: number): EntryMatches {
   const termStems = terms.map(({ stem }) => stem);
   let matches: EntryMatches = { entryIndexes: [], scores: new Uint16Array(entryCount).fill(1) };
 
@@ -105,6 +104,7 @@ function matchEntries(index: SearchIndex, terms: QueryTerm[]): EntryMatches {
       for (let postingIndex = 0; postingIndex < postings.length; postingIndex++) {
         const posting = postings[postingIndex] ?? 0;
         const entryIndex = posting >> WEIGHT_BITS;
+        if (entryIndex >= entryCount) break;
         const previousScore = previousScores[entryIndex];
         if (!previousScore) continue;
 
@@ -121,9 +121,17 @@ function matchEntries(index: SearchIndex, terms: QueryTerm[]): EntryMatches {
   return matches;
 }
 
-/** Returns the items that match every term, by prior plus relevance and then in entry order. */
-export function findMatches(index: SearchIndex, terms: QueryTerm[], limit: number): IndexMatch[] {
-  const { entryIndexes, scores } = matchEntries(index, terms);
+/**
+ * Returns the items that match every term, by prior plus relevance and then in entry order.
+ * Searches the first `entryCount` entries.
+ */
+export function findMatches(
+  index: SearchIndex,
+  terms: QueryTerm[],
+  limit: number,
+  entryCount = index.itemIndexes.length,
+): IndexMatch[] {
+  const { entryIndexes, scores } = matchEntries(index, terms, entryCount);
   const { itemIndexes, priors } = index;
 
   // One number holds the score and the entry index, so the sort needs no comparator.

@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 
-import { parseImportFile } from '../../../src/services/import/parseImportFile';
+import {
+  parseImportFile,
+  parseImportFileAsync,
+} from '../../../src/services/import/parseImportFile';
 import { listSkipReasons, parseOrThrow } from './importSupport';
 
 const PLAIN_FILE = 'Date,Weight (kg),Calories\n2026-03-13,82.4,2150\n2026-03-14,82.1,1980\n';
@@ -204,5 +207,18 @@ describe('files that cannot be imported', () => {
     const text = Buffer.from('Date,Food,Calories\n2026-03-13,Pâté,120', 'latin1').toString('utf8');
 
     expect(parseOrThrow(text).hasDamagedNames).toBe(true);
+  });
+});
+
+describe('parseImportFileAsync', () => {
+  it('lets a timer run before it finishes a long file', async () => {
+    const text = `Date,Calories\n${'2026-03-13,20\n'.repeat(1000)}`;
+    const onTimeout = jest.fn();
+    setTimeout(onTimeout);
+
+    const result = await parseImportFileAsync(text, {});
+
+    expect(onTimeout).toHaveBeenCalled();
+    expect(result).toEqual(parseImportFile(text));
   });
 });

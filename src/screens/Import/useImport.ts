@@ -6,7 +6,7 @@ import { useAction } from '../../hooks/useAction';
 import { getText } from '../../localization/text';
 import { applyImport, undoImport, type ImportSummary } from '../../services/import/applyImport';
 import type { ImportOptions, ImportQuestion, ParsedFile } from '../../services/import/importTypes';
-import { parseImportFile } from '../../services/import/parseImportFile';
+import { parseImportFileAsync } from '../../services/import/parseImportFile';
 import { pickTextFile, type TextFile } from '../../services/import/pickTextFile';
 import type { ImportPlan } from '../../services/import/planImport';
 import { prepareImport, type PreparedImport } from '../../services/import/prepareImport';
@@ -36,7 +36,7 @@ export function useImport() {
   const returnToStart = () => setStep({ kind: 'start' });
 
   async function openFile(file: TextFile, options: ImportOptions): Promise<void> {
-    const result = parseImportFile(file.text, options);
+    const result = await parseImportFileAsync(file.text, options);
     if (result.status === 'failed') {
       setStep({ kind: 'failed', message: describeFailure(result) });
     } else if (result.status === 'ambiguous') {
@@ -69,7 +69,7 @@ export function useImport() {
     const isConfirmed = await askConfirmation({
       title: getText('import.undoTitle'),
       message: getText('import.undoMessage'),
-      confirmLabel: getText('import.undo'),
+      confirmLabel: getText('import.undoConfirm'),
       isDestructive: true,
     });
     if (!isConfirmed) return;

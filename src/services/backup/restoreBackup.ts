@@ -10,11 +10,11 @@ import {
   type TimestampedRecord,
 } from '../../db/repositories/wholeTables';
 import { toLocalDate } from '../../domain/dates';
-import { createId } from '../../domain/ids';
 import { RECORD_TYPES, type RecordType } from '../../domain/records/recordTypes';
 import type { TargetSet } from '../../domain/records/targetSet';
 import type { Services } from '../services';
 import { SETTINGS } from '../settings/settings';
+import { addTargetSet } from '../targets/addTargetSet';
 import type { Backup } from './backupFormat';
 
 export interface RestorePreview {
@@ -91,14 +91,7 @@ async function adoptSetup(transaction: Transaction, backup: Backup): Promise<voi
   await saveRecords(transaction, 'profile', profiles);
   const targetSet = findNewestTargetSet(backup);
   if (!targetSet) return;
-  await saveRecords(transaction, 'targetSet', [
-    {
-      ...targetSet,
-      id: createId(),
-      effectiveFrom: toLocalDate(transaction.startedAt),
-      createdAt: transaction.startedAt.toISOString(),
-    },
-  ]);
+  await addTargetSet(transaction, toLocalDate(transaction.startedAt), targetSet, targetSet.origin);
 }
 
 /** Merges `backup` in one transaction. It deletes nothing. */

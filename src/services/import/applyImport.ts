@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Transaction } from '../../db/database';
-import { findRecords, ROWS_PER_STATEMENT } from '../../db/recordRows';
+import { findRecords } from '../../db/recordRows';
 import { deleteRecords, saveRecords } from '../../db/recordWrites';
 import {
   clearImportChanges,
@@ -14,6 +14,7 @@ import type { RecordOf } from '../../domain/records/recordTypes';
 import { forEachSlice } from '../../utils/forEachSlice';
 import type { Services } from '../services';
 import type { ImportPlan } from './planImport';
+import { ROWS_PER_SLICE } from './slicing';
 
 const importSummarySchema = z.object({
   fileName: z.string(),
@@ -62,7 +63,7 @@ export function applyImport(
   let writtenCount = 0;
 
   const writeInSlices = <Item>(items: Item[], writeSlice: (slice: Item[]) => Promise<void>) =>
-    forEachSlice(items, ROWS_PER_STATEMENT, async (slice) => {
+    forEachSlice(items, ROWS_PER_SLICE, async (slice) => {
       await writeSlice(slice);
       writtenCount += slice.length;
       onProgress?.(writtenCount / totalCount);
@@ -81,7 +82,7 @@ export function applyImport(
 
 async function undoChanges<Type extends ImportedType>(transaction: Transaction, type: Type) {
   const changes = await listUndoableChanges(transaction, type);
-  await forEachSlice(changes, ROWS_PER_STATEMENT, async (slice) => {
+  await forEachSlice(changes, ROWS_PER_SLICE, async (slice) => {
     const createdIds = slice.filter(({ previousRecord }) => !previousRecord).map(({ id }) => id);
     const previousRecords = slice.flatMap(({ previousRecord }) =>
       previousRecord ? [previousRecord] : [],

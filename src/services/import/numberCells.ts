@@ -4,6 +4,7 @@ import { convertFromKg } from '../../domain/units';
 import { parseDecimal } from '../../utils/parseDecimal';
 import type { DecimalSeparator, ImportQuestion } from './importTypes';
 import type { Table } from './readTable';
+import { ROWS_PER_SLICE, type Sliced } from './slicing';
 
 export const MAX_ROW_KCAL = 20_000;
 export const MAX_ROW_NUTRIENT_GRAMS = 2000;
@@ -37,20 +38,22 @@ interface SeparatorEvidence {
   ambiguousCell: string | null;
 }
 
-function collectEvidence(table: Table): SeparatorEvidence {
+function* collectEvidence(table: Table): Sliced<SeparatorEvidence> {
   const evidence: SeparatorEvidence = {
     separators: new Set(),
     hasLongFraction: false,
     ambiguousCell: null,
   };
   const maxValues = listMaxValues(table);
-  for (const { cells } of table.rows) {
+  for (const [index, { cells }] of table.rows.entries()) {
+    if (index > 0 && index % ROWS_PER_SLICE === 0) yield;
     const isOtherMetric = cells.metric !== undefined && !isWeightMetric(cells.metric);
     if (isOtherMetric) continue;
     for (const [field, maxValue] of maxValues) {
       const { numberText } = splitNumberCell(cells[field] ?? '');
       const [, mark, fraction = ''] = /([.,])(\d+)$/.exec(numberText) ?? [];
       if (mark !== '.' && mark !== ',') continue;
+      if (fraction.length < 3 && evidence.separators.has(mark)) continue;
       const asFraction = parseDecimal(numberText, mark);
       if (asFraction === null) continue;
       const asThousands = parseDecimal(numberText, mark === '.' ? ',' : '.');
@@ -71,11 +74,11 @@ export function isWeightMetric(metric: string): boolean {
 }
 
 /** Decides the separator for the whole file from its cells, or from `answer` if they allow both. */
-export function resolveDecimalSeparator(
+export function* resolveDecimalSeparator(
   table: Table,
   answer: DecimalSeparator | undefined,
-): DecimalSeparator | ImportQuestion {
-  const { separators, hasLongFraction, ambiguousCell } = collectEvidence(table);
+): Sliced<DecimalSeparator | ImportQuestion> {
+  const { separators, hasLongFraction, ambiguousCell } = yield* collectEvidence(table);
   const [separator] = separators;
   if (!ambiguousCell) return separator ?? '.';
 

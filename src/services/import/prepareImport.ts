@@ -1,6 +1,5 @@
 import { startOfDay } from 'date-fns';
 
-import { ROWS_PER_STATEMENT } from '../../db/recordRows';
 import { listAllEntryDates, listAllRecords } from '../../db/repositories/wholeTables';
 import { parseLocalDate, shiftDate, type LocalDate } from '../../domain/dates';
 import { deriveId, deriveWeighInId } from '../../domain/ids';
@@ -11,6 +10,7 @@ import { forEachSlice } from '../../utils/forEachSlice';
 import { getToday } from '../clock';
 import type { Services } from '../services';
 import type { ParsedEntry, ParsedFile, RowOrigin, SkippedRow } from './importTypes';
+import { ROWS_PER_SLICE } from './slicing';
 
 export interface Candidate<Record> {
   origin: RowOrigin;
@@ -53,8 +53,8 @@ function createEntry(
   // as milliseconds, keeps the file's order.
   const dayStart = startOfDay(parseLocalDate(isFuture ? today : fields.date));
   return {
-    ...fields,
     id,
+    ...fields,
     name: fields.name ?? getTotalName(mealName),
     foodId: null,
     recipeId: null,
@@ -75,7 +75,7 @@ export async function prepareImport(
   const weighIns: PreparedImport['weighIns'] = [];
   const skippedRows = [...file.skippedRows];
 
-  await forEachSlice(file.entries, ROWS_PER_STATEMENT, (slice) => {
+  await forEachSlice(file.entries, ROWS_PER_SLICE, (slice) => {
     for (const entry of slice) {
       const { origin } = entry;
       if (entry.date > lastPlanningDate) {
@@ -86,7 +86,7 @@ export async function prepareImport(
       }
     }
   });
-  await forEachSlice(file.weighIns, ROWS_PER_STATEMENT, (slice) => {
+  await forEachSlice(file.weighIns, ROWS_PER_SLICE, (slice) => {
     for (const { origin, date, kg } of slice) {
       if (date > today) skippedRows.push({ ...origin, reason: 'futureDate' });
       else weighIns.push({ origin, record: { id: deriveWeighInId(date), date, kg } });

@@ -112,8 +112,6 @@ export function readEntry(
   }
 
   return {
-    ...nutrients,
-    ...readAmount(row, format.decimalSeparator),
     origin: createOrigin(row, cells.kcal),
     date,
     name,
@@ -121,5 +119,7 @@ export function readEntry(
     meal: MEAL_PATTERNS.find(([pattern]) => pattern.test(cells.meal ?? ''))?.[1] ?? 'snacks',
     status: ENTRY_STATUSES.find((status) => status === cells.status?.toLowerCase()) ?? null,
     isEstimate: isTrueCell(cells.isEstimate),
+    ...nutrients,
+    ...readAmount(row, format.decimalSeparator),
   };
 }

@@ -12,6 +12,7 @@ import { readEntry } from './readEntry';
 import type { Row, Table } from './readTable';
 import { getFileWeightUnit, readWeighIn, type TimedWeighIn } from './readWeighIn';
 import { createSkippedRow, isTrueCell } from './rowCells';
+import { ROWS_PER_SLICE, type Sliced } from './slicing';
 
 interface FileFormat extends Pick<ImportOptions, 'weightUnit'> {
   dateOrder: DateOrder;
@@ -46,7 +47,7 @@ function findExclusionReason({ cells }: Row): SkipReason | null {
 }
 
 /** Every row of `table` contributes to at least one of the returned lists. */
-export function readRows(table: Table, format: FileFormat): RowValues | ImportQuestion {
+export function* readRows(table: Table, format: FileFormat): Sliced<RowValues | ImportQuestion> {
   const { decimalSeparator } = format;
   const entryFormat = { decimalSeparator, energyUnit: table.columns.kcal?.unit ?? null };
   const weightFormat = {
@@ -57,7 +58,8 @@ export function readRows(table: Table, format: FileFormat): RowValues | ImportQu
   const checkShape = createShapeCheck(table);
   const values: RowValues = { status: 'read', entries: [], weighIns: [], skippedRows: [] };
 
-  for (const row of table.rows) {
+  for (const [index, row] of table.rows.entries()) {
+    if (index > 0 && index % ROWS_PER_SLICE === 0) yield;
     const reason = checkShape(row) ?? findExclusionReason(row);
     const dateCell = reason ? null : parseDateCell(row.cells.date ?? '');
     if (!dateCell) {

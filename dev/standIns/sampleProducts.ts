@@ -11,6 +11,8 @@ export const SAMPLE_BARCODES = {
   missingNutrients: '2000000000053',
   /** Has protein 10, carbs 20 and fat 5, and no energy. */
   missingEnergy: '2000000000060',
+  /** Has its kilojoules in the kcal field. */
+  implausibleEnergy: '2000000000312',
   /** Belongs to no sample product. */
   unknown: '2000000009995',
 };
@@ -67,6 +69,7 @@ export const SAMPLE_PRODUCTS: Product[] = [
     [SAMPLE_BARCODES.granola, 'Honey and almond granola', 'Millrace', [448, 10, 61, 17, 19], 45, 500],
     ['2000000000299', 'Bran flakes', 'Millrace', [358, 11, 66, 2.4, 14], 30, 750],
     ['2000000000305', 'Protein granola', 'Millrace', [430, 24, 43, 16, 9], 45, 400],
+    [SAMPLE_BARCODES.implausibleEnergy, 'Fruit muesli', 'Millrace', [1510, 9, 64, 6, 21], 45, 750],
   ]),
   {
     barcode: SAMPLE_BARCODES.missingNutrients,

@@ -113,6 +113,13 @@ describe('a prefill', () => {
     expect(parseForm({ ...nextValues, label }, food).data).toEqual(food);
   });
 
+  it('returns after switching to per serving and back', () => {
+    const values = createFormValues(food);
+    const blankValues = { ...createFormValues({}), isPerServing: true, servingSize: '30' };
+
+    expect(convertPrefilledLabel(blankValues, values, food)).toEqual(values.label);
+  });
+
   it('does not convert a typed value when the format changes', () => {
     const values = createFormValues({});
     values.label.kcal100 = '418';

@@ -15,15 +15,12 @@ import { foodSchema, type Food } from '../../domain/records/food';
 import { formatInputNumber } from '../../localization/formatNumbers';
 import { getText } from '../../localization/text';
 import type { FoodInput } from '../../services/foods/saveFood';
-import {
-  createFormValues,
-  getLabelFormat,
-  readNutrients,
-  type FoodFormValues,
-} from './foodFormValues';
+import { getLabelFormat, readNutrients, type FoodFormValues } from './foodFormValues';
 
 const SIZE_RULES = { isPositive: true, max: MAX_QUANTITY };
 const PACK_SIZE_RULES = { isPositive: true, max: 100_000 };
+
+const foodInputSchema = foodSchema.partial({ id: true });
 
 const portionsSchema = z
   .array(
@@ -63,11 +60,11 @@ function preserveUnchanged(parsed: number | null, original: number | null | unde
 }
 
 /** A built-in food that is edited, or a product without its barcode, becomes the user's own. */
-function resolveSource(values: FoodFormValues, draft: FoodDraft): Food['source'] {
-  if (draft.source !== 'database') return draft.source ?? 'custom';
-  if (draft.barcode) return values.barcode.trim() === '' ? 'custom' : 'database';
-  const uneditedValues = createFormValues({ ...draft, favourite: values.favourite });
-  return JSON.stringify(values) === JSON.stringify(uneditedValues) ? 'database' : 'custom';
+function resolveSource(food: FoodInput, draft: FoodDraft): Food['source'] {
+  if (food.source !== 'database') return food.source;
+  if (draft.barcode) return food.barcode ? 'database' : 'custom';
+  const uneditedFood = foodInputSchema.safeParse({ ...draft, favourite: food.favourite }).data;
+  return JSON.stringify(food) === JSON.stringify(uneditedFood) ? 'database' : 'custom';
 }
 
 /** The schema is specific to `values`, because several rules depend on other fields. */
@@ -93,7 +90,7 @@ export function createFoodFormSchema(values: FoodFormValues, draft: FoodDraft) {
       ...readNutrients(values, draft),
       id: draft.id,
       category: draft.category,
-      source: resolveSource(values, draft),
+      source: draft.source ?? 'custom',
       servingSize: preserveUnchanged(fields.servingSize, draft.servingSize),
       packSize: preserveUnchanged(fields.packSize, draft.packSize),
       portions: fields.portions.map(({ name, amount }) => {
@@ -101,6 +98,9 @@ export function createFoodFormSchema(values: FoodFormValues, draft: FoodDraft) {
         return { name, amount: preserveUnchanged(amount, original?.amount) };
       }),
     }))
-    .transform((food): FoodInput => foodSchema.partial({ id: true }).parse(food))
+    .transform((fields): FoodInput => {
+      const food = foodInputSchema.parse(fields);
+      return { ...food, source: resolveSource(food, draft) };
+    })
     .refine((food) => !hasImpossibleComposition(food), { path: ['composition'] });
 }

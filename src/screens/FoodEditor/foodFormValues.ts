@@ -89,8 +89,10 @@ export function convertPrefilledLabel(
   nextValues: FoodFormValues,
   draft: FoodDraft,
 ): FoodFormValues['label'] {
+  // The prefill is blanked while the serving size is unknown, and returns with the next change.
+  const isBlank = Object.values(values.label).every((text) => text === '');
   return mapNutrients((nutrient) =>
-    values.label[nutrient] === formatPrefill(draft, nutrient, getLabelFormat(values))
+    isBlank || values.label[nutrient] === formatPrefill(draft, nutrient, getLabelFormat(values))
       ? formatPrefill(draft, nutrient, getLabelFormat(nextValues))
       : values.label[nutrient],
   );

@@ -1,0 +1,48 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { saveRecords } from '../../../src/db/recordWrites';
+import type { Food } from '../../../src/domain/records/food';
+import { buildFood } from '../../support/builders';
+import { createOnboardedServices, openScreen, renderApp } from '../../support/renderApp';
+
+async function openMyFoods(foods: Food[]): Promise<void> {
+  const services = await createOnboardedServices();
+  await services.database.write((transaction) => saveRecords(transaction, 'food', foods));
+  await renderApp(services);
+  await openScreen('MyFoods');
+}
+
+describe('MyFoodsScreen', () => {
+  it('is empty when only built-in foods are saved', async () => {
+    await openMyFoods([buildFood({ source: 'database' })]);
+
+    expect(await screen.findByText('No foods of your own yet')).toBeOnTheScreen();
+  });
+
+  it('filters by name without regard to accents', async () => {
+    await openMyFoods([buildFood({ name: 'Pâté' }), buildFood()]);
+    fireEvent.changeText(await screen.findByLabelText('Search my foods'), 'pate');
+
+    expect(await screen.findByText('Pâté')).toBeOnTheScreen();
+    expect(screen.queryByText('Lentil stew')).toBeNull();
+  });
+
+  it('shows an edit after returning from the editor', async () => {
+    await openMyFoods([buildFood()]);
+    fireEvent.press(await screen.findByText('Lentil stew'));
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Dal');
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+    expect(await screen.findByText('Dal')).toBeOnTheScreen();
+  });
+
+  it('deletes a row and restores it with Undo', async () => {
+    await openMyFoods([buildFood()]);
+    fireEvent(await screen.findByRole('button', { name: /Lentil stew/ }), 'accessibilityAction');
+    await screen.findByText('No foods of your own yet');
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Undo' }));
+
+    expect(await screen.findByText('Lentil stew')).toBeOnTheScreen();
+  });
+});

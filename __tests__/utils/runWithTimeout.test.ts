@@ -4,7 +4,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 const createPendingOperation = () =>
-  jest.fn((_signal: AbortSignal) => new Promise(() => undefined));
+  jest.fn<Promise<never>, [AbortSignal]>(() => new Promise(() => undefined));
 
 it('returns the result and leaves no timer', async () => {
   expect(await runWithTimeout(1000, async () => 'result')).toBe('result');

@@ -9,15 +9,20 @@ import { useIsOnboarded } from './useIsOnboarded';
 import { useLocalValue } from './useLocalValue';
 import { useOnResume } from './useOnResume';
 
-/** After a restart or "replace", a restore into an empty diary would otherwise run behind onboarding. */
-function useRestoreRedirect(): void {
+/**
+ * Opens Account when it has to be seen: for a restore that would otherwise run behind onboarding,
+ * after a restart or "replace", and for a choice of targets that the user has not made yet.
+ */
+function useAccountRedirect(): void {
   const isOnboarded = useIsOnboarded();
   const state = useLocalValue(SYNC_STATE);
-  const isRestoring = state !== undefined && isSyncEnabled(state) && state.isFirstRestore;
+  const isEnabled = state !== undefined && isSyncEnabled(state);
+  const shouldOpenAccount =
+    isEnabled && (state.isFirstRestore ? isOnboarded === false : state.heldProfile !== null);
 
   useEffect(() => {
-    if (isRestoring && isOnboarded === false) navigationRef.navigate('Account');
-  }, [isRestoring, isOnboarded]);
+    if (shouldOpenAccount) navigationRef.navigate('Account');
+  }, [shouldOpenAccount]);
 }
 
 /** Keeps sync running for as long as the calling component is mounted. Call it beside the navigator. */
@@ -25,7 +30,7 @@ export function useBackgroundSync(): void {
   const services = useServices();
 
   useOnResume(requestSync);
-  useRestoreRedirect();
+  useAccountRedirect();
   useEffect(() => {
     const stopSync = startSync(services);
     requestSync();

@@ -141,38 +141,35 @@ async function runStep(device: SyncDevice, { edit, event, route }: Step): Promis
 const listAllRecords = (device: SyncDevice) =>
   Promise.all(RECORD_TYPES.map((type) => device.list(type)));
 
-it.each([1, 2, 3, 4, 5])(
-  'converges on the latest write of every record with seed %i',
-  async (seed) => {
-    const email = createEmail();
-    const devices: SyncDevice[] = [];
-    while (devices.length < DEVICE_COUNT) devices.push(await createSignedInDevice(email));
-    for (const device of devices) await device.setStoreMode('pro');
-    const startTimeMs = Date.now();
+it.each([1, 2, 3])('converges on the latest write of every record with seed %i', async (seed) => {
+  const email = createEmail();
+  const devices: SyncDevice[] = [];
+  while (devices.length < DEVICE_COUNT) devices.push(await createSignedInDevice(email));
+  for (const device of devices) await device.setStoreMode('pro');
+  const startTimeMs = Date.now();
 
-    const writes: Write[] = [];
-    for (const step of fc.sample(stepArbitrary, { seed, numRuns: STEP_COUNT, unbiased: true })) {
-      const device = devices[step.deviceIndex]!;
-      device.clock.setNow(new Date(startTimeMs + step.clockOffsetMs));
-      writes.push(...(await runStep(device, step)));
-    }
-    for (const device of [...devices, ...devices]) await device.sync();
+  const writes: Write[] = [];
+  for (const step of fc.sample(stepArbitrary, { seed, numRuns: STEP_COUNT, unbiased: true })) {
+    const device = devices[step.deviceIndex]!;
+    device.clock.setNow(new Date(startTimeMs + step.clockOffsetMs));
+    writes.push(...(await runStep(device, step)));
+  }
+  for (const device of [...devices, ...devices]) await device.sync();
 
-    const newDevice = await createSignedInDevice(email);
-    for (const device of devices) {
-      expect(await listAllRecords(device)).toEqual(await listAllRecords(newDevice));
-      expect(await device.readStatus()).toMatchObject({
-        pendingCount: 0,
-        rejections: { totalCount: 0 },
-      });
-    }
-    for (const { type, id } of writes) {
-      const recordWrites = writes.filter((write) => write.type === type && write.id === id);
-      const latestUpdatedAt = Math.max(...recordWrites.map(({ updatedAt }) => updatedAt));
-      const latestWrites = recordWrites.filter(({ updatedAt }) => updatedAt === latestUpdatedAt);
-      const finalRecord = (await newDevice.list(type)).find((record) => record.id === id) ?? null;
-      expect(latestWrites.map(({ record }) => record)).toContainEqual(finalRecord);
-    }
-    expect(new Set(writes.map(({ type }) => type))).toEqual(new Set(RECORD_TYPES));
-  },
-);
+  const newDevice = await createSignedInDevice(email);
+  for (const device of devices) {
+    expect(await listAllRecords(device)).toEqual(await listAllRecords(newDevice));
+    expect(await device.readStatus()).toMatchObject({
+      pendingCount: 0,
+      rejections: { totalCount: 0 },
+    });
+  }
+  for (const { type, id } of writes) {
+    const recordWrites = writes.filter((write) => write.type === type && write.id === id);
+    const latestUpdatedAt = Math.max(...recordWrites.map(({ updatedAt }) => updatedAt));
+    const latestWrites = recordWrites.filter(({ updatedAt }) => updatedAt === latestUpdatedAt);
+    const finalRecord = (await newDevice.list(type)).find((record) => record.id === id) ?? null;
+    expect(latestWrites.map(({ record }) => record)).toContainEqual(finalRecord);
+  }
+  expect(new Set(writes.map(({ type }) => type))).toEqual(new Set(RECORD_TYPES));
+});

@@ -4,7 +4,7 @@ import { findProfile } from '../../db/repositories/profiles';
 import { findVersions, writeServerRecords } from '../../db/repositories/recordVersions';
 import { listTargetSets } from '../../db/repositories/targetSets';
 import { toLocalDate } from '../../domain/dates';
-import { createId, PROFILE_ID } from '../../domain/ids';
+import { createId } from '../../domain/ids';
 import { profileSchema, type Profile } from '../../domain/records/profile';
 import type { TargetSet } from '../../domain/records/targetSet';
 import { parseSyncRecord, type SyncRecord } from './syncRecord';

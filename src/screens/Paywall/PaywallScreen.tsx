@@ -42,7 +42,7 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>) {
     >
       <Column gap="xs">
         <Heading variant="title">
-          {getText('paywall.appName')}{' '}
+          {getText('about.appName')}{' '}
           <Text variant="title" color="primary">
             {getText('common.pro')}
           </Text>

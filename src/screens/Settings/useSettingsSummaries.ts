@@ -1,14 +1,11 @@
 import { useServices } from '../../context/ServicesContext';
-import { findTargetSetForDate } from '../../db/repositories/targetSets';
-import { targetSets } from '../../db/schema/records';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useCurrentTargetSet } from '../../hooks/useCurrentTargetSet';
 import { useLocalValue } from '../../hooks/useLocalValue';
 import { useProfile } from '../../hooks/useProfile';
 import { useProStatus } from '../../hooks/useProStatus';
 import { formatKcal } from '../../localization/formatNumbers';
 import { getText } from '../../localization/text';
 import { SYNC_STATE, type SyncState } from '../../services/sync/syncState';
-import { useToday } from '../../stores/dateStore';
 
 function describeAccount({ session, expiredSessionEmail }: SyncState): string {
   if (session) return session.email;
@@ -18,14 +15,9 @@ function describeAccount({ session, expiredSessionEmail }: SyncState): string {
 /** The subtitles of the Settings rows. Each is undefined while its data loads. */
 export function useSettingsSummaries() {
   const { apiUrl } = useServices();
-  const today = useToday();
   const profile = useProfile();
   const syncState = useLocalValue(SYNC_STATE);
-  const targetSet = useDatabaseQuery({
-    key: ['targetSet', today],
-    tables: [targetSets],
-    read: (connection) => findTargetSetForDate(connection, today),
-  });
+  const targetSet = useCurrentTargetSet();
 
   return {
     targets: targetSet

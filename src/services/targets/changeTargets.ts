@@ -1,0 +1,31 @@
+import { findTargetSetForDate } from '../../db/repositories/targetSets';
+import type { Targets, TargetSet } from '../../domain/records/targetSet';
+import { getToday } from '../clock';
+import type { Services } from '../services';
+import { addTargetSet } from './addTargetSet';
+
+export interface TargetChoice {
+  targets: Targets;
+  origin: TargetSet['origin'];
+}
+
+/** Compares whole numbers, which is the precision that the screens show and prefill. */
+function hasSameFigures(left: Targets, right: Targets): boolean {
+  return (['kcal', 'proteinG', 'carbsG', 'fatG'] as const).every(
+    (field) => Math.round(left[field]) === Math.round(right[field]),
+  );
+}
+
+/** The change is effective today, so past days keep their targets. */
+export function changeTargets(
+  { database, clock }: Pick<Services, 'database' | 'clock'>,
+  { targets, origin }: TargetChoice,
+): Promise<'changed' | 'unchanged'> {
+  const today = getToday(clock);
+  return database.write(async (transaction) => {
+    const currentSet = await findTargetSetForDate(transaction, today);
+    if (currentSet && hasSameFigures(currentSet, targets)) return 'unchanged';
+    await addTargetSet(transaction, today, targets, origin);
+    return 'changed';
+  });
+}

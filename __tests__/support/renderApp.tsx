@@ -7,6 +7,9 @@ import { navigationRef } from '../../src/navigation/navigationRef';
 import { buildProfile, buildTargetSet } from './builders';
 import { createTestServices } from './createTestServices';
 
+// The test renderer has no native views, so React Native finds no handle for the sheet's list.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 /** Test services with a profile and a target of 2,100 kcal, so the app starts on Today. */
 export async function createOnboardedServices(overrides = {}) {
   const services = await createTestServices(overrides);
@@ -18,6 +21,8 @@ export async function createOnboardedServices(overrides = {}) {
 }
 
 export function mountApp(services) {
+  // Database reads and animations update the app on real timers, outside any `act` call.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   return render(
     <SafeAreaProvider>
       <App services={services} />

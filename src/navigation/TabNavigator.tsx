@@ -36,6 +36,7 @@ export function TabNavigator() {
       screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
       screenOptions={({ route }) => {
         const { label, icon, focusedIcon } = TABS[route.name];
+        const hasBadge = route.name === 'Coach' && hasCoachBadge;
         return {
           headerShown: false,
           title: getText(label),
@@ -46,13 +47,21 @@ export function TabNavigator() {
               color={focused ? 'primary' : 'textSecondary'}
             />
           ),
-          tabBarBadge: route.name === 'Coach' && hasCoachBadge ? 1 : undefined,
+          tabBarBadge: hasBadge ? 1 : undefined,
+          tabBarAccessibilityLabel: hasBadge
+            ? `${getText(label)}, ${getText('coach.suggestion.title')}`
+            : getText(label),
           tabBarBadgeStyle: styles.badge,
           tabBarActiveTintColor: colors.primary,
           tabBarInactiveTintColor: colors.textSecondary,
           tabBarAllowFontScaling: false,
           tabBarLabelStyle: styles.label,
-          tabBarStyle: [styles.tabBar, { height: TAB_BAR_HEIGHT + insets.bottom }],
+          tabBarStyle: [
+            styles.tabBar,
+            { height: TAB_BAR_HEIGHT + insets.bottom },
+            // On Today the docked search bar carries the border.
+            route.name === 'Today' && { borderTopColor: colors.surface },
+          ],
         };
       }}
     >
@@ -65,7 +74,12 @@ export function TabNavigator() {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  tabBar: { backgroundColor: colors.surface, borderTopWidth: 0, elevation: 0 },
+  tabBar: {
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    elevation: 0,
+  },
   label: { ...typography.badge, fontWeight: 'normal' },
   badge: {
     backgroundColor: colors.primary,

@@ -1,4 +1,5 @@
 import { useTheme } from '@rneui/themed';
+import { useEffect } from 'react';
 
 import { getText } from '../../localization/text';
 import { useServices } from '../../context/ServicesContext';
@@ -8,6 +9,7 @@ export function DatePickerHost() {
   const { DatePicker } = useServices();
   const request = useDatePickerStore((state) => state.request);
   const { colors, mode } = useTheme().theme;
+  useEffect(() => closeDatePicker, []);
   if (!request) return null;
   return (
     <DatePicker

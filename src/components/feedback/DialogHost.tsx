@@ -1,4 +1,5 @@
 import { makeStyles } from '@rneui/themed';
+import { useEffect } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,6 +24,7 @@ export function DialogHost() {
   const insets = useSafeAreaInsets();
   const dialog = useDialogStore((state) => state.dialog);
   useAndroidBack(dialog !== null, dismissDialog);
+  useEffect(() => dismissDialog, []);
   if (!dialog) return null;
 
   return (

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { makeStyles } from '@rneui/themed';
-import { useContext, useState, type ReactNode } from 'react';
+import { useContext, useState, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +13,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Set it when `children` is a virtualised list, which scrolls by itself. */
   hasOwnScroll?: boolean;
+  /** For content that scrolls the screen itself, such as a dragged row. */
+  scrollRef?: ComponentProps<typeof KeyboardAwareScrollView>['ref'];
   children: ReactNode;
 }
 
@@ -22,7 +24,7 @@ const FOCUSED_FIELD_MARGIN = 48;
 /** The `contentContainerStyle` of a list in a `Screen` with `hasOwnScroll`. */
 export const LIST_CONTENT_STYLE = { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg };
 
-export function Screen({ header, footer, hasOwnScroll, children }: ScreenProps) {
+export function Screen({ header, footer, hasOwnScroll, scrollRef, children }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
@@ -37,6 +39,7 @@ export function Screen({ header, footer, hasOwnScroll, children }: ScreenProps) 
         <View style={styles.body}>{children}</View>
       ) : (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
           keyboardShouldPersistTaps="handled"
           style={styles.body}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { makeStyles } from '@rneui/themed';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { getText } from '../../localization/text';
 import { MIN_TOUCH_TARGET } from '../../theme/tokens';
@@ -36,7 +37,7 @@ export function ScreenHeader({ title, actions, isDismissible, onBack }: ScreenHe
         </Heading>
       ) : null}
       <Row gap="sm" justify="flex-end" style={styles.side}>
-        {actions}
+        {actions || <View style={styles.spacer} />}
       </Row>
     </Row>
   );
@@ -57,7 +58,9 @@ export function TabHeader({ title, actions }: { title: string; actions?: ReactNo
 
 const useStyles = makeStyles(({ spacing }) => ({
   header: { minHeight: 60, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  side: { flexGrow: 1, minWidth: MIN_TOUCH_TARGET },
+  side: { flexGrow: 1 },
+  // Balances the back button, so that the title is centred.
+  spacer: { width: MIN_TOUCH_TARGET },
   title: { flexShrink: 1 },
   tabTitle: { flex: 1 },
 }));

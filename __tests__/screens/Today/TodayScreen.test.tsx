@@ -1,0 +1,116 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import { buildEntry, buildTargetSet } from '../../support/builders';
+import { renderDiary } from '../../support/diaryFixtures';
+import { pressButton } from '../../support/pressControls';
+
+function findSummary(eatenKcal) {
+  return screen.findByRole('button', { name: new RegExp(`^${eatenKcal} of .* eaten`) });
+}
+
+describe('TodayScreen', () => {
+  it('shows the empty day', async () => {
+    await renderDiary();
+    expect(await screen.findByText('Nothing logged yet')).toBeOnTheScreen();
+  });
+
+  it('states a planned total apart from the eaten one', async () => {
+    await renderDiary({
+      diaryEntry: [buildEntry({ kcal: 300 }), buildEntry({ kcal: 500, status: 'planned' })],
+    });
+    expect(within(await findSummary('300')).getByText('500 kcal planned')).toBeOnTheScreen();
+  });
+
+  it('states an exceeded target neutrally', async () => {
+    await renderDiary({ diaryEntry: [buildEntry({ kcal: 2220 })] });
+    expect(await screen.findByText('120 kcal over')).toBeOnTheScreen();
+  });
+
+  it('counts a planned entry once it is marked eaten', async () => {
+    await renderDiary({ diaryEntry: [buildEntry({ kcal: 500, status: 'planned' })] });
+    await pressButton('Mark eaten: Lentil stew');
+    expect(await findSummary('500')).toBeOnTheScreen();
+  });
+
+  it('restores a deleted entry on Undo', async () => {
+    await renderDiary({ diaryEntry: [buildEntry()] });
+    const row = await screen.findByRole('button', { name: /Lentil stew/ });
+    fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+    await screen.findByText('Nothing logged yet');
+    await pressButton('Undo');
+    expect(await findSummary('200')).toBeOnTheScreen();
+  });
+
+  it('repeats only the eaten entries of yesterday’s meal', async () => {
+    const { readEntries } = await renderDiary({
+      diaryEntry: [
+        buildEntry({ date: '2027-01-13', name: 'Soup' }),
+        buildEntry({ date: '2027-01-13', name: 'Cake', status: 'planned' }),
+      ],
+    });
+    await pressButton(/^Same as yesterday/);
+    await findSummary('200');
+    expect(await readEntries()).toMatchObject([{ name: 'Soup', meal: 'lunch', status: 'eaten' }]);
+  });
+
+  it('moves a meal to the picked date', async () => {
+    const { services, readEntries } = await renderDiary({ diaryEntry: [buildEntry()] });
+    await pressButton('Lunch options');
+    await pressButton('Move to another day');
+    await act(async () => services.DatePicker.pickDate('2027-01-16'));
+    await screen.findByText('Nothing logged yet');
+    expect(await readEntries('2027-01-16')).toMatchObject([{ status: 'planned' }]);
+  });
+
+  it('limits the calendar to 14 days ahead', async () => {
+    const { services } = await renderDiary();
+    await pressButton('Today, open calendar');
+    expect(services.DatePicker.findProps().maxDate).toBe('2027-01-28');
+  });
+
+  it('marks the day incomplete from the day menu', async () => {
+    await renderDiary({ diaryEntry: [buildEntry()] });
+    await findSummary('200');
+    await pressButton('Day options');
+    await pressButton('Mark day incomplete');
+    expect(await screen.findByText(/^Marked incomplete/)).toBeOnTheScreen();
+  });
+
+  it('rolls over to the next day at midnight', async () => {
+    const { services } = await renderDiary({}, { now: '2027-01-14T23:59' });
+    services.clock.setNow('2027-01-15T00:00');
+    expect(await screen.findByText(/^Friday,? 15 January/)).toBeOnTheScreen();
+  });
+
+  it('shows only the last selected day when reads finish out of order', async () => {
+    const dates = ['11', '12', '13'].map((day) => `2027-01-${day}`);
+    const { services } = await renderDiary({
+      diaryEntry: dates.map((date) => buildEntry({ date, name: `Food of ${date}` })),
+    });
+    await findSummary('0');
+    const { read } = services.database;
+    const pendingReads = [];
+    services.database.read = (callback) =>
+      new Promise((resolve) => pendingReads.push(() => resolve(read(callback))));
+    for (const day of ['13', '12', '11']) {
+      fireEvent.press(screen.getByRole('tab', { name: new RegExp(`${day} January`) }));
+    }
+    await act(async () => pendingReads.reverse().forEach((finishRead) => finishRead()));
+
+    await screen.findByText('Food of 2027-01-11');
+    expect(screen.queryByText(/^Food of 2027-01-1[23]/)).toBeNull();
+  });
+
+  it('stacks the ring above the bars at font scale 2', async () => {
+    const window = Dimensions.get('window');
+    Dimensions.set({ window: { ...window, fontScale: 2 } });
+    await renderDiary({
+      diaryEntry: [buildEntry({ kcal: 2888 })],
+      targetSet: [buildTargetSet({ kcal: 3150, effectiveFrom: '2027-01-14' })],
+    });
+    const [card] = (await findSummary('2,888')).children;
+    await waitFor(() => expect(card.findByType('View')).not.toHaveStyle({ flexDirection: 'row' }));
+    act(() => Dimensions.set({ window }));
+  });
+});

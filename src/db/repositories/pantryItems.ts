@@ -1,6 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 
 import type { StockedFood } from '../../domain/pantry';
+import type { PantryItem } from '../../domain/records/pantryItem';
 import type { Connection } from '../database';
 import { foods, pantryItems } from '../schema/records';
 
@@ -11,4 +12,16 @@ export function listStockedFoods(connection: Connection): Promise<StockedFood[]>
     .from(pantryItems)
     .innerJoin(foods, eq(foods.id, pantryItems.foodId))
     .orderBy(sql`${foods.name} collate nocase`);
+}
+
+export async function findPantryItemByFood(
+  connection: Connection,
+  foodId: string,
+): Promise<PantryItem | null> {
+  const [pantryItem] = await connection
+    .select()
+    .from(pantryItems)
+    .where(eq(pantryItems.foodId, foodId))
+    .limit(1);
+  return pantryItem ?? null;
 }

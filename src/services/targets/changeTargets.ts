@@ -1,4 +1,5 @@
 import { findTargetSetForDate } from '../../db/repositories/targetSets';
+import { hasSameFigures } from '../../domain/hasSameFigures';
 import type { Targets, TargetSet } from '../../domain/records/targetSet';
 import { getToday } from '../clock';
 import type { Services } from '../services';
@@ -7,13 +8,6 @@ import { addTargetSet } from './addTargetSet';
 export interface TargetChoice {
   targets: Targets;
   origin: TargetSet['origin'];
-}
-
-/** Compares whole numbers, which is the precision that the screens show and prefill. */
-function hasSameFigures(left: Targets, right: Targets): boolean {
-  return (['kcal', 'proteinG', 'carbsG', 'fatG'] as const).every(
-    (field) => Math.round(left[field]) === Math.round(right[field]),
-  );
 }
 
 /** The change is effective today, so past days keep their targets. */

@@ -1,19 +1,20 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { SAMPLE_BARCODES } from '../../../dev/standIns/sampleProducts';
-import { saveRecords } from '../../../src/db/recordWrites';
 import { listSavedFoods } from '../../../src/db/repositories/foods';
 import type { Food } from '../../../src/domain/records/food';
 import type { RootStackParams } from '../../../src/navigation/routes';
 import { createScreenCallback } from '../../../src/navigation/screenCallback';
 import { buildFood } from '../../support/builders';
+import { chooseOption, pressButton } from '../../support/pressControls';
 import { createOnboardedServices, openScreen, renderApp } from '../../support/renderApp';
+import { storeRecords } from '../../support/storedRecords';
 
 const VALID_LABEL = { Name: 'Rye bread', Calories: '230', Fat: '2', Carbs: '45', Protein: '8' };
 
 async function openEditor(params: RootStackParams['FoodEditor'], foods: Food[] = []) {
   const services = await createOnboardedServices();
-  await services.database.write((transaction) => saveRecords(transaction, 'food', foods));
+  await storeRecords(services, 'food', foods);
   await renderApp(services);
   const onFood = jest.fn();
   await openScreen('FoodEditor', { onFood: createScreenCallback(onFood), ...params });
@@ -27,16 +28,11 @@ async function fillFields(textsByLabel: Record<string, string>): Promise<void> {
   }
 }
 
-async function pressControl(name: string, role: 'button' | 'radio' = 'button'): Promise<void> {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
 describe('FoodEditorScreen', () => {
   it('saves a quick label and returns the food', async () => {
     const { onFood, readFoods } = await openEditor({ isQuickLabel: true });
     await fillFields(VALID_LABEL);
-    await pressControl('Save');
+    await pressButton('Save');
 
     await waitFor(() => expect(onFood).toHaveBeenCalledTimes(1));
     expect(await readFoods()).toMatchObject([{ name: 'Rye bread', kcal100: 230, source: 'label' }]);
@@ -44,10 +40,10 @@ describe('FoodEditorScreen', () => {
 
   it('saves a favourite with a named portion', async () => {
     const { onFood } = await openEditor({ draft: buildFood() });
-    await pressControl('Add to favourites');
-    await pressControl('Add a portion');
+    await pressButton('Add to favourites');
+    await pressButton('Add a portion');
     await fillFields({ 'Portion 1': 'bowl', 'Size of portion 1': '350' });
-    await pressControl('Save');
+    await pressButton('Save');
 
     const expected = { favourite: true, portions: [{ name: 'bowl', amount: 350 }] };
     await waitFor(() => expect(onFood).toHaveBeenCalledWith(expect.objectContaining(expected)));
@@ -56,7 +52,7 @@ describe('FoodEditorScreen', () => {
   it('blocks saving an impossible composition', async () => {
     const { readFoods } = await openEditor({});
     await fillFields({ ...VALID_LABEL, Protein: '60', Carbs: '50', Fat: '10' });
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(screen.getByText(/add up to 120.g per 100.g/)).toBeOnTheScreen();
     expect(await readFoods()).toEqual([]);
@@ -64,9 +60,9 @@ describe('FoodEditorScreen', () => {
 
   it('saves once the composition is corrected', async () => {
     const { onFood } = await openEditor({ draft: buildFood({ protein100: 60, carbs100: 50 }) });
-    await pressControl('Save');
+    await pressButton('Save');
     await fillFields({ Protein: '6' });
-    await pressControl('Save');
+    await pressButton('Save');
 
     await waitFor(() => expect(onFood).toHaveBeenCalledTimes(1));
   });
@@ -79,9 +75,9 @@ describe('FoodEditorScreen', () => {
 
   it('shows a field error for a label per serving of 0 g', async () => {
     await openEditor({});
-    await pressControl('Per serving', 'radio');
+    await chooseOption('Per serving');
     await fillFields({ ...VALID_LABEL, 'Serving size': '0' });
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(await screen.findByText('Enter more than 0.')).toBeOnTheScreen();
     expect(screen.queryByText(/NaN|∞|Infinity/)).toBeNull();
@@ -98,7 +94,7 @@ describe('FoodEditorScreen', () => {
   it('returns the product when a retried lookup finds it', async () => {
     const draft = { barcode: SAMPLE_BARCODES.oatDrink, reason: 'unavailable' } as const;
     const { onFood } = await openEditor({ draft });
-    await pressControl('Retry');
+    await pressButton('Retry');
 
     const expected = expect.objectContaining({ name: 'Oat drink' });
     await waitFor(() => expect(onFood).toHaveBeenCalledWith(expected));
@@ -107,7 +103,7 @@ describe('FoodEditorScreen', () => {
   it('names the food that already has the barcode', async () => {
     await openEditor({}, [buildFood({ barcode: '0036000291452' })]);
     await fillFields({ ...VALID_LABEL, Barcode: '036000291452' });
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(await screen.findByText('“Lentil stew” already has this barcode.')).toBeOnTheScreen();
   });
@@ -115,8 +111,8 @@ describe('FoodEditorScreen', () => {
   it('asks before discarding typed text', async () => {
     await openEditor({});
     await fillFields({ Name: 'Rye' });
-    await pressControl('Back');
-    await pressControl('Keep editing');
+    await pressButton('Back');
+    await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Rye');
   });
@@ -124,11 +120,11 @@ describe('FoodEditorScreen', () => {
   it('restores a deleted food with Undo', async () => {
     const food = buildFood();
     const { readFoods } = await openEditor({ foodId: food.id }, [food]);
-    await pressControl('Delete food');
+    await pressButton('Delete food');
     await screen.findByText('Lentil stew removed');
     expect(await readFoods()).toEqual([]);
 
-    await pressControl('Undo');
+    await pressButton('Undo');
 
     expect(await readFoods()).toEqual([food]);
   });

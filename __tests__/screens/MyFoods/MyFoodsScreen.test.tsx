@@ -1,13 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { saveRecords } from '../../../src/db/recordWrites';
 import type { Food } from '../../../src/domain/records/food';
 import { buildFood } from '../../support/builders';
 import { createOnboardedServices, openScreen, renderApp } from '../../support/renderApp';
+import { storeRecords } from '../../support/storedRecords';
 
 async function openMyFoods(foods: Food[]): Promise<void> {
   const services = await createOnboardedServices();
-  await services.database.write((transaction) => saveRecords(transaction, 'food', foods));
+  await storeRecords(services, 'food', foods);
   await renderApp(services);
   await openScreen('MyFoods');
 }

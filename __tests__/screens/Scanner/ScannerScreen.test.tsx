@@ -2,7 +2,6 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { SAMPLE_BARCODES } from '../../../dev/standIns/sampleProducts';
 import { listSavedFoods } from '../../../src/db/repositories/foods';
-import { diaryEntries } from '../../../src/db/schema/records';
 import { navigationRef } from '../../../src/navigation/navigationRef';
 import { createScreenCallback } from '../../../src/navigation/screenCallback';
 import type { ScannedCode } from '../../../src/services/device/camera';
@@ -11,7 +10,9 @@ import type { ProductResult } from '../../../src/services/openFoodFacts/results'
 import { setToday } from '../../../src/stores/dateStore';
 import { buildFood } from '../../support/builders';
 import type { TestServices } from '../../support/createTestServices';
+import { pressButton } from '../../support/pressControls';
 import { createOnboardedServices, openScreen, renderApp } from '../../support/renderApp';
+import { listStoredRecords } from '../../support/storedRecords';
 
 const { oatDrink, missingEnergy, unknown } = SAMPLE_BARCODES;
 const OAT_DRINK = expect.objectContaining({ name: 'Oat drink' });
@@ -26,11 +27,6 @@ function openScanner(): Promise<void> {
 async function scanCode(code: ScannedCode | string, frameCount = 1): Promise<void> {
   await waitFor(() => expect(services.camera.findProps()?.isActive).toBe(true));
   await act(async () => services.camera.emitCode(code, frameCount));
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 function listRouteNames(): string[] {
@@ -87,9 +83,7 @@ describe('scanning a barcode', () => {
       await pressButton(/^Add to Breakfast$/);
     }
 
-    const entries = await services.database.read((connection) =>
-      connection.select().from(diaryEntries),
-    );
+    const entries = await listStoredRecords(services, 'diaryEntry');
     expect(new Set(entries.map(({ date }) => date)).size).toBe(3);
     expect(await services.database.read(listSavedFoods)).toHaveLength(1);
   });

@@ -67,7 +67,7 @@ describe('deleteFood', () => {
     }),
   );
 
-  it('deletes the food with its pantry items', async () => {
+  it('deletes the food with its pantry item', async () => {
     await deleteFood({ database }, food.id);
 
     expect(await database.read(listSavedFoods)).toEqual([]);

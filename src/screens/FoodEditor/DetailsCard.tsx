@@ -1,9 +1,9 @@
 import { useWatch } from 'react-hook-form';
 
 import { Card } from '../../components/base/Card';
+import { FieldRow } from '../../components/form/FieldRow';
 import { FormField, NumberField } from '../../components/form/FormField';
 import { getText } from '../../localization/text';
-import { FieldRow } from './FieldRow';
 import type { FoodForm } from './useFoodForm';
 
 export function DetailsCard({ form: { control } }: { form: FoodForm }) {

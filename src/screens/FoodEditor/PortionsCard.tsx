@@ -6,10 +6,10 @@ import { Card } from '../../components/base/Card';
 import { IconButton } from '../../components/base/IconButton';
 import { Column, Row } from '../../components/base/Stack';
 import { Caption } from '../../components/base/Text';
+import { FieldRow } from '../../components/form/FieldRow';
 import { FormField, NumberField } from '../../components/form/FormField';
 import { MAX_PORTION_COUNT } from '../../domain/limits';
 import { getText } from '../../localization/text';
-import { FieldRow } from './FieldRow';
 import type { FoodForm } from './useFoodForm';
 
 export function PortionsCard({ form: { control } }: { form: FoodForm }) {

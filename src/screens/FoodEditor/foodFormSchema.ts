@@ -11,6 +11,7 @@ import type { FoodDraft } from '../../domain/foodDraft';
 import { hasImpossibleComposition } from '../../domain/foodValidation';
 import { MAX_PORTION_NAME_LENGTH, MAX_QUANTITY } from '../../domain/limits';
 import { getMaxLabelValue, type LabelNutrient } from '../../domain/nutritionLabel';
+import { MAX_PACK_SIZE } from '../../domain/pantry';
 import { foodSchema, type Food } from '../../domain/records/food';
 import { formatInputNumber } from '../../localization/formatNumbers';
 import { getText } from '../../localization/text';
@@ -18,7 +19,7 @@ import type { FoodInput } from '../../services/foods/saveFood';
 import { getLabelFormat, readNutrients, type FoodFormValues } from './foodFormValues';
 
 const SIZE_RULES = { isPositive: true, max: MAX_QUANTITY };
-const PACK_SIZE_RULES = { isPositive: true, max: 100_000 };
+const PACK_SIZE_RULES = { isPositive: true, max: MAX_PACK_SIZE };
 
 const foodInputSchema = foodSchema.partial({ id: true });
 

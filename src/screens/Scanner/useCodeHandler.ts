@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import { normalizeBarcode } from '../../domain/barcode';
-import { isTrendplateQr } from '../../domain/isTrendplateQr';
+import { isSharePayload } from '../../domain/sharePayload';
 import { useAction } from '../../hooks/useAction';
 import type { ScreenProps } from '../../navigation/routes';
 import { runScreenCallback } from '../../navigation/screenCallback';
@@ -46,7 +46,7 @@ export function useCodeHandler({ navigation, route }: ScreenProps<'Scanner'>) {
 
   function handleCode({ format, value }: ScannedCode): void {
     if (format === 'qr' && value !== null) {
-      if (isTrendplateQr(value)) openAction.run({ payloadText: value });
+      if (isSharePayload(value)) openAction.run({ payloadText: value });
       else setProblem('foreignQr');
       return;
     }

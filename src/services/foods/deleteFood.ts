@@ -1,5 +1,5 @@
 import { deleteRecords, saveRecords } from '../../db/recordWrites';
-import { listPantryItemIdsByFood } from '../../db/repositories/foodPantryItems';
+import { findPantryItemByFood } from '../../db/repositories/pantryItems';
 import type { Food } from '../../domain/records/food';
 import type { PantryItem } from '../../domain/records/pantryItem';
 import type { Services } from '../services';
@@ -9,13 +9,14 @@ export interface FoodDeletion {
   pantryItems: PantryItem[];
 }
 
-/** Also deletes the food's pantry items. Diary entries and recipes are snapshots and remain. */
+/** Also deletes the food's pantry item. Diary entries and recipes are snapshots and remain. */
 export function deleteFood(
   { database }: Pick<Services, 'database'>,
   foodId: string,
 ): Promise<FoodDeletion> {
   return database.write(async (transaction) => {
-    const pantryItemIds = await listPantryItemIdsByFood(transaction, foodId);
+    const pantryItem = await findPantryItemByFood(transaction, foodId);
+    const pantryItemIds = pantryItem ? [pantryItem.id] : [];
     return {
       foods: await deleteRecords(transaction, 'food', [foodId]),
       pantryItems: await deleteRecords(transaction, 'pantryItem', pantryItemIds),

@@ -31,7 +31,12 @@ export function Chip({ label, isSelected, onPress }: ChipProps) {
 }
 
 const useStyles = makeStyles(({ colors, spacing }) => ({
-  target: { minHeight: MIN_TOUCH_TARGET, minWidth: MIN_TOUCH_TARGET, justifyContent: 'center' },
+  target: {
+    minHeight: MIN_TOUCH_TARGET,
+    minWidth: MIN_TOUCH_TARGET,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
   chip: {
     backgroundColor: colors.track,
     borderRadius: radii.pill,

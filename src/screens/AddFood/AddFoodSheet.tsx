@@ -84,6 +84,8 @@ function Sheet({ request }: { request: AddFoodRequest }) {
         snapPoints={SNAP_POINTS}
         topInset={insets.top + TOP_GAP}
         enableDynamicSizing={false}
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         enablePanDownToClose={!hasUnsavedInput}
         animationConfigs={ANIMATION_CONFIG}
         backdropComponent={Backdrop}

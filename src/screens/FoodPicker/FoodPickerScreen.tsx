@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { LoadingState } from '../../components/feedback/LoadingState';
 import { FoodRow } from '../../components/food/FoodRow';
 import { OpenFoodFactsCredit } from '../../components/food/OpenFoodFactsCredit';
-import { SearchFallbacks } from '../../components/food/SearchFallbacks';
+import { SearchFallbacks, splitMatches } from '../../components/food/SearchFallbacks';
 import { SearchField } from '../../components/form/SearchField';
 import { Column } from '../../components/base/Stack';
 import { Screen } from '../../components/layout/Screen';
@@ -32,10 +32,11 @@ function selectFoods(matches: readonly { item: LogItem }[]): Food[] {
   return matches.flatMap(({ item }) => (item.kind === 'food' ? item.food : []));
 }
 
-function FoodList({ foods, onFood }: FoodListProps & { foods: Food[] }) {
+function FoodList({ label, foods, onFood }: FoodListProps & { label?: string; foods: Food[] }) {
   if (foods.length === 0) return null;
   return (
     <>
+      {label ? <SectionLabel>{label}</SectionLabel> : null}
       <ListCard>
         {foods.map((food) => (
           <FoodRow
@@ -67,31 +68,20 @@ function RecentFoods({ onFood }: FoodListProps) {
       />
     );
   }
-  return (
-    <>
-      <SectionLabel>{getText('addFood.recent')}</SectionLabel>
-      <FoodList foods={foods} onFood={onFood} />
-    </>
-  );
+  return <FoodList label={getText('addFood.recent')} foods={foods} onFood={onFood} />;
 }
 
 function MatchingFoods({ search, onFood }: FoodListProps & { search: SearchText }) {
   const result = useFoodSearch(search.text);
   if (!result) return <LoadingState />;
-  const [part] = result.parts;
-  const foods = selectFoods(part?.matches ?? []).slice(0, search.localResultLimit);
+  const { topMatches, otherMatches } = splitMatches(selectFoods(result.parts[0]?.matches ?? []));
   return (
     <>
-      <FoodList foods={foods} onFood={onFood} />
+      <FoodList foods={topMatches} onFood={onFood} />
       <ListCard>
-        <SearchFallbacks
-          query={part?.query || search.text.trim()}
-          hasLocalMatches={foods.length > 0}
-          isSubmitted={search.isSubmitted && result.text === search.text}
-          onSubmit={search.submitText}
-          onFood={onFood}
-        />
+        <SearchFallbacks search={search} result={result} onFood={onFood} />
       </ListCard>
+      <FoodList label={getText('addFood.moreMatches')} foods={otherMatches} onFood={onFood} />
     </>
   );
 }

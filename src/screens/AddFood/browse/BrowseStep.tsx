@@ -1,17 +1,10 @@
 import { makeStyles } from '@rneui/themed';
 
-import { Button } from '../../../components/base/Button';
 import { Column } from '../../../components/base/Stack';
-import { Text } from '../../../components/base/Text';
 import { SearchField } from '../../../components/form/SearchField';
-import { MacroLine } from '../../../components/nutrition/MacroLine';
-import { sumNutrients } from '../../../domain/nutrition';
-import type { DiaryEntry } from '../../../domain/records/diaryEntry';
 import { usePreparedFoodSearch } from '../../../hooks/useFoodSearch';
-import { formatKcal } from '../../../localization/formatNumbers';
 import { getText } from '../../../localization/text';
-import { closeAddFood, type AddFoodStep } from '../../../stores/addFoodStore';
-import { SheetFooter } from '../SheetFooter';
+import type { AddFoodStep } from '../../../stores/addFoodStore';
 import type { StepProps } from '../stepProps';
 import { BrowseHeader } from './BrowseHeader';
 import { BrowseTabBar } from './BrowseTabBar';
@@ -26,26 +19,9 @@ interface BrowseStepProps extends StepProps {
   onStep: (step: AddFoodStep) => void;
 }
 
-function AddedSummary({ entries }: { entries: DiaryEntry[] }) {
-  const totals = sumNutrients(entries);
-  return (
-    <SheetFooter>
-      <Column isFlexible role="status">
-        <Text variant="bodyStrong">{getText('addFood.addedCount', { count: entries.length })}</Text>
-        <MacroLine prefix={formatKcal(totals.kcal)} grams={totals} />
-      </Column>
-      <Button
-        title={getText('common.done')}
-        onPress={closeAddFood}
-        style={useStyles().doneButton}
-      />
-    </SheetFooter>
-  );
-}
-
 export function BrowseStep({ state, focusesSearch, onStep, ...props }: BrowseStepProps) {
   const styles = useStyles();
-  const { search, addedEntries } = state;
+  const { search } = state;
   const listProps = { state, destination: props.destination, onStep };
   usePreparedFoodSearch();
 
@@ -64,15 +40,11 @@ export function BrowseStep({ state, focusesSearch, onStep, ...props }: BrowseSte
         {search.isBlank && <Shortcuts destination={props.destination} onStep={onStep} />}
       </Column>
       {search.isBlank && <BrowseTabBar tab={state.tab} onChange={state.setTab} />}
-      <Column isFlexible>
-        {search.isBlank ? <TabContent {...listProps} /> : <SearchResults {...listProps} />}
-      </Column>
-      {addedEntries.length > 0 && <AddedSummary entries={addedEntries} />}
+      {search.isBlank ? <TabContent {...listProps} /> : <SearchResults {...listProps} />}
     </Column>
   );
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
   controls: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-  doneButton: { minWidth: 120 },
 }));

@@ -1,5 +1,5 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import { EstimateBadge } from '../../../components/base/Badge';
 import { IconButton } from '../../../components/base/IconButton';
@@ -16,6 +16,7 @@ import { formatKcal } from '../../../localization/formatNumbers';
 import { getText } from '../../../localization/text';
 import type { ItemMatch } from '../../../services/diary/searchItems';
 import type { AddFoodStep } from '../../../stores/addFoodStore';
+import { AddedSummary } from './AddedSummary';
 import type { BrowseState } from './useBrowseState';
 
 export interface BrowseListProps {
@@ -24,8 +25,12 @@ export interface BrowseListProps {
   onStep: (step: AddFoodStep) => void;
 }
 
-/** A string is a section label. */
-export type ItemListRow = ItemMatch | string;
+export type ItemListRow = ItemMatch | { key: string; element: ReactElement };
+
+export function createSection(label: string, matches: ItemMatch[]): ItemListRow[] {
+  if (matches.length === 0) return [];
+  return [{ key: label, element: <SectionLabel>{label}</SectionLabel> }, ...matches];
+}
 
 function formatDetails({ item, amount }: ItemMatch): string {
   return joinDetails(
@@ -65,45 +70,34 @@ function ItemRow({ match, state, onStep }: BrowseListProps & { match: ItemMatch 
 }
 
 function isProductRow(row: ItemListRow): boolean {
-  return (
-    typeof row !== 'string' && row.item.kind !== 'recipe' && isOpenFoodFactsProduct(row.item.food)
-  );
+  return 'item' in row && row.item.kind !== 'recipe' && isOpenFoodFactsProduct(row.item.food);
 }
 
 function getRowKey(row: ItemListRow): string {
-  if (typeof row === 'string') return row;
+  if ('key' in row) return row.key;
   return row.item.kind === 'pantry' ? row.item.pantryItem.id : getItemSource(row.item).id;
 }
 
 interface ItemListProps extends BrowseListProps {
   rows: ItemListRow[];
   emptyState?: ReactElement;
-  footer?: ReactNode;
-  /** True when `footer` already credits Open Food Facts. */
-  hasCredit?: boolean;
 }
 
-export function ItemList({ rows, emptyState, footer, hasCredit, ...props }: ItemListProps) {
+export function ItemList({ rows, emptyState, ...props }: ItemListProps) {
   return (
-    <BottomSheetFlatList
-      data={rows}
-      keyExtractor={getRowKey}
-      renderItem={({ item: row }: { item: ItemListRow }) =>
-        typeof row === 'string' ? (
-          <SectionLabel>{row}</SectionLabel>
-        ) : (
-          <ItemRow {...props} match={row} />
-        )
-      }
-      ListEmptyComponent={emptyState}
-      ListFooterComponent={
-        <>
-          {footer}
-          {!hasCredit && rows.some(isProductRow) && <OpenFoodFactsCredit />}
-        </>
-      }
-      windowSize={5}
-      keyboardShouldPersistTaps="handled"
-    />
+    <>
+      <BottomSheetFlatList
+        data={rows}
+        keyExtractor={getRowKey}
+        renderItem={({ item: row }: { item: ItemListRow }) =>
+          'element' in row ? row.element : <ItemRow {...props} match={row} />
+        }
+        ListEmptyComponent={emptyState}
+        ListFooterComponent={rows.some(isProductRow) ? <OpenFoodFactsCredit /> : null}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+      />
+      <AddedSummary entries={props.state.addedEntries} />
+    </>
   );
 }

@@ -1,7 +1,8 @@
 import { LoadingState } from '../../../components/feedback/LoadingState';
-import { SearchFallbacks } from '../../../components/food/SearchFallbacks';
+import { SearchFallbacks, splitMatches } from '../../../components/food/SearchFallbacks';
 import { useFoodSearch } from '../../../hooks/useFoodSearch';
-import { ItemList, type BrowseListProps } from './ItemList';
+import { getText } from '../../../localization/text';
+import { createSection, ItemList, type BrowseListProps } from './ItemList';
 import { MealTextList } from './MealTextList';
 
 export function SearchResults(props: BrowseListProps) {
@@ -20,23 +21,22 @@ export function SearchResults(props: BrowseListProps) {
     );
   }
 
-  const [part] = result.parts;
-  const matches = part?.matches.slice(0, search.localResultLimit) ?? [];
-  const isSubmitted = search.isSubmitted && result.text === search.text;
+  const { topMatches, otherMatches } = splitMatches(result.parts[0]?.matches ?? []);
+  const fallbacks = (
+    <SearchFallbacks
+      search={search}
+      result={result}
+      onFood={(food) => props.onStep({ name: 'quantity', item: { kind: 'food', food } })}
+    />
+  );
   return (
     <ItemList
       {...props}
-      rows={matches}
-      hasCredit={isSubmitted}
-      footer={
-        <SearchFallbacks
-          query={part?.query || result.text.trim()}
-          hasLocalMatches={matches.length > 0}
-          isSubmitted={isSubmitted}
-          onSubmit={search.submitText}
-          onFood={(food) => props.onStep({ name: 'quantity', item: { kind: 'food', food } })}
-        />
-      }
+      rows={[
+        ...topMatches,
+        { key: 'fallbacks', element: fallbacks },
+        ...createSection(getText('addFood.moreMatches'), otherMatches),
+      ]}
     />
   );
 }

@@ -13,7 +13,7 @@ import {
   toFoodItem,
   toRecipeItem,
 } from '../../../services/diary/itemLists';
-import type { ItemListRow } from './ItemList';
+import { createSection, type ItemListRow } from './ItemList';
 import type { BrowseTab } from './useBrowseState';
 
 async function listItems(
@@ -30,10 +30,6 @@ async function listItems(
     case 'pantry':
       return (await listStockedFoods(connection)).map((stock) => ({ kind: 'pantry', ...stock }));
   }
-}
-
-function createSection(label: string, rows: ItemListRow[]): ItemListRow[] {
-  return rows.length > 0 ? [label, ...rows] : [];
 }
 
 async function listRecentRows(connection: Connection, meal: Meal): Promise<ItemListRow[]> {

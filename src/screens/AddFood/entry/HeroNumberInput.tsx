@@ -62,6 +62,7 @@ export function HeroNumberInput({
 const useStyles = makeStyles(({ colors, spacing }) => ({
   row: { alignSelf: 'stretch' },
   input: {
+    flexShrink: 0,
     height: 68,
     padding: 0,
     borderRadius: radii.tile,

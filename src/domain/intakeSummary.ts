@@ -1,9 +1,11 @@
 import type { LocalDate } from './dates';
-import { MIN_COMPLETE_DAY_KCAL } from './expenditure';
 import { MACROS, type Macro } from './nutrition';
 import type { Targets } from './records/targetSet';
 import { calculateMean } from './statistics';
 import { getTargetGrams } from './targets';
+
+/** Today is still being logged, and would lower the average until it is near its target. */
+export const MIN_TODAY_PCT_OF_TARGET = 80;
 
 export interface IntakeDay {
   date: LocalDate;
@@ -23,10 +25,9 @@ export interface IntakeAverage {
 /** An average is null when no day has a value for it. */
 export type IntakeSummary = Record<'kcal' | Macro, IntakeAverage | null>;
 
-/** Today is still being logged, so it counts only from the coach's minimum for a complete day. */
 export function isAveragedDay(day: IntakeDay, today: LocalDate): boolean {
   if (!day.eaten || day.isIncomplete) return false;
-  return day.date !== today || day.eaten.kcal >= MIN_COMPLETE_DAY_KCAL;
+  return day.date !== today || day.eaten.kcal >= (day.targets.kcal * MIN_TODAY_PCT_OF_TARGET) / 100;
 }
 
 function calculateAverage(days: readonly IntakeDay[], key: 'kcal' | Macro): IntakeAverage | null {

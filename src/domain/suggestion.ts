@@ -89,12 +89,11 @@ export function resolveSuggestion(input: {
   const previous = suggestion?.weekStart === weekStart ? suggestion : null;
   const offer = { ...targets, weekStart, createdOn: today, targetSetId: targetSet.id };
 
+  const isAcceptedThisWeek = targetSet.origin === 'coach' && targetSet.effectiveFrom >= weekStart;
   // Suggestions are not synced, but the TargetSet of one that another device accepted is.
-  const isAcceptedElsewhere =
-    targetSet.origin === 'coach' &&
-    targetSet.effectiveFrom >= weekStart &&
-    targetSet.id !== previous?.targetSetId;
-  if (isAcceptedElsewhere) return { ...offer, status: 'accepted' };
+  if (isAcceptedThisWeek && targetSet.id !== previous?.targetSetId) {
+    return { ...offer, status: 'accepted' };
+  }
 
   if (previous?.status === 'dismissed') return previous;
   const isOnTarget = isWithinTolerance(targets, targetSet);
@@ -102,7 +101,7 @@ export function resolveSuggestion(input: {
   if (previous?.status === 'accepted' && (isOnTarget || isWithinTolerance(targets, previous))) {
     return previous;
   }
-  if (isOnTarget) return null;
+  if (isOnTarget) return isAcceptedThisWeek ? { ...offer, status: 'accepted' } : null;
   const createdOn = previous?.status === 'pending' ? previous.createdOn : today;
   return { ...offer, createdOn, status: 'pending' };
 }

@@ -7,7 +7,7 @@ import Svg, { Circle, Line } from 'react-native-svg';
 import { spacing } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import type { ChartScales, IndexLabel, ValueAxis } from './axes';
-import { AxisLabels, Readout } from './ChartLabels';
+import { AxisLabels, estimateValueAxisWidth, Readout } from './ChartLabels';
 import { usePointSelection } from './usePointSelection';
 
 interface ChartProps {
@@ -27,7 +27,7 @@ interface ChartProps {
 }
 
 const MARKER_RADIUS = 5;
-const PLOT_INSETS = { top: 10, right: 42, bottom: 26, left: MARKER_RADIUS + 1 };
+const PLOT_INSETS = { top: 10, bottom: 26, left: MARKER_RADIUS + 1 };
 /** The screen's gutter and the card's padding on both sides; it sizes the first frame. */
 const EXPECTED_MARGIN = 4 * spacing.lg;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -37,10 +37,10 @@ export function Chart(props: ChartProps) {
   const { height, pointCount, hasBands, valueAxis, describePoint, renderMarks } = props;
   const colors = useColors();
   const [measuredWidth, setMeasuredWidth] = useState(0);
-  const expectedWidth = useWindowDimensions().width - EXPECTED_MARGIN;
+  const dimensions = useWindowDimensions();
   // A hidden screen measures 0.
-  const width = measuredWidth || expectedWidth;
-  const plotRight = width - PLOT_INSETS.right;
+  const width = measuredWidth || dimensions.width - EXPECTED_MARGIN;
+  const plotRight = width - estimateValueAxisWidth(valueAxis, dimensions.fontScale);
   const plotBottom = height - PLOT_INSETS.bottom;
 
   const scales = useMemo(() => {

@@ -6,12 +6,21 @@ import { Caption, Text, type TextProps } from '../base/Text';
 import type { ChartScales, IndexLabel, ValueAxis } from './axes';
 
 const LABEL_LINE_HEIGHT = 14;
+const LABEL_CHARACTER_WIDTH = 6.5;
+const VALUE_LABEL_GAP = 10;
 const INDEX_LABEL_WIDTH = 110;
 const INDEX_LABEL_LAYOUTS = {
   start: { offset: 0, align: 'left' },
   center: { offset: INDEX_LABEL_WIDTH / 2, align: 'center' },
   end: { offset: INDEX_LABEL_WIDTH, align: 'right' },
 } as const;
+
+/** The width of the value labels and of their gap to the plot. */
+export function estimateValueAxisWidth({ ticks }: ValueAxis, fontScale: number): number {
+  const characterCount = Math.max(...ticks.map((tick) => tick.label.length));
+  const scale = Math.min(fontScale, COMPACT_FONT_SCALE_LIMIT);
+  return characterCount * LABEL_CHARACTER_WIDTH * scale + VALUE_LABEL_GAP;
+}
 
 function AxisLabel({ style, ...props }: TextProps) {
   return (
@@ -81,7 +90,7 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
   },
   readout: {
     position: 'absolute',
-    top: -spacing.lg,
+    top: -spacing.md,
     alignSelf: 'center',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,

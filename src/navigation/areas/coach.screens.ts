@@ -5,6 +5,7 @@ import { CoachExplanationScreen } from '../../screens/CoachExplanation/CoachExpl
 import { GoalWeightScreen } from '../../screens/GoalWeight/GoalWeightScreen';
 import { TrendsScreen } from '../../screens/Trends/TrendsScreen';
 import { WeighInEditorScreen } from '../../screens/WeighInEditor/WeighInEditorScreen';
+import { WeighInHistoryScreen } from '../../screens/WeighInHistory/WeighInHistoryScreen';
 import { WeightScreen } from '../../screens/Weight/WeightScreen';
 import type { Area } from './area';
 
@@ -14,6 +15,7 @@ export const coachArea: Area = {
     GoalWeight: GoalWeightScreen,
     Trends: TrendsScreen,
     WeighInEditor: WeighInEditorScreen,
+    WeighInHistory: WeighInHistoryScreen,
   },
   tabs: { Weight: WeightScreen, Coach: CoachScreen },
   BackgroundTask: CoachUpdater,

@@ -8,16 +8,14 @@ import { CoverageCard } from './CoverageCard';
 import { EstimateCard } from './EstimateCard';
 import { LowDaysCard } from './LowDaysCard';
 import { MissingDataCard } from './MissingDataCard';
-import { useWeeklyEstimates } from './useWeeklyEstimates';
 
 export function CoachScreen() {
   const overview = useCoachOverview();
-  const history = useWeeklyEstimates();
   return (
     <Screen header={<TabHeader title={getText('tabs.coach')} />}>
-      {overview && history ? (
+      {overview ? (
         <>
-          <EstimateCard overview={overview} history={history} />
+          <EstimateCard overview={overview} />
           <AdviceCard overview={overview} />
           {overview.estimate.confidence === 'low' && (
             <MissingDataCard estimate={overview.estimate} />

@@ -1,18 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 
 import { Card } from '../../components/base/Card';
 import { IconButton } from '../../components/base/IconButton';
 import { HeroFigure } from '../../components/charts/HeroFigure';
-import type { ExpenditureEstimate } from '../../domain/expenditure';
 import { formatEstimate, formatLikelyRange } from '../../localization/formatEstimates';
 import { getText } from '../../localization/text';
 import type { CoachOverview } from '../../services/coach/coachOverview';
-import { ExpenditureChart } from './ExpenditureChart';
-
-interface EstimateCardProps {
-  overview: CoachOverview;
-  history: ExpenditureEstimate[];
-}
+import { CHART_HEIGHT, ExpenditureChart } from './ExpenditureChart';
+import { useWeeklyEstimates } from './useWeeklyEstimates';
 
 function describeEstimate({ estimate, formulaKcal }: CoachOverview) {
   if (estimate.confidence === 'ok') {
@@ -29,7 +25,16 @@ function describeEstimate({ estimate, formulaKcal }: CoachOverview) {
   };
 }
 
-export function EstimateCard({ overview, history }: EstimateCardProps) {
+/** Loads after the rest of the screen, in a space that is reserved when a chart is certain. */
+function HistoryChart({ hasCurrentEstimate }: { hasCurrentEstimate: boolean }) {
+  const history = useWeeklyEstimates();
+  if (history?.some((estimate) => estimate.confidence === 'ok')) {
+    return <ExpenditureChart history={history} />;
+  }
+  return hasCurrentEstimate ? <View style={{ height: CHART_HEIGHT }} /> : null;
+}
+
+export function EstimateCard({ overview }: { overview: CoachOverview }) {
   const navigation = useNavigation();
   return (
     <Card>
@@ -45,9 +50,7 @@ export function EstimateCard({ overview, history }: EstimateCardProps) {
           />
         }
       />
-      {history.some((estimate) => estimate.confidence === 'ok') && (
-        <ExpenditureChart history={history} />
-      )}
+      <HistoryChart hasCurrentEstimate={overview.estimate.confidence === 'ok'} />
     </Card>
   );
 }

@@ -13,7 +13,8 @@ import { appendUnit } from '../../localization/formatNumbers';
 import { getText } from '../../localization/text';
 import { useColors } from '../../theme/useColors';
 
-const CHART_HEIGHT = 136;
+export const CHART_HEIGHT = 136;
+
 const MIN_AXIS_SPAN_KCAL = 400;
 const ISOLATED_RANGE_WIDTH = 12;
 

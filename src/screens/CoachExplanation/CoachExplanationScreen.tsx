@@ -1,3 +1,4 @@
+import { Button } from '../../components/base/Button';
 import { Card, ListCard } from '../../components/base/Card';
 import { Text } from '../../components/base/Text';
 import { LoadingState } from '../../components/feedback/LoadingState';
@@ -14,6 +15,7 @@ import { useCoachOverview } from '../../hooks/useCoach';
 import { formatEstimate } from '../../localization/formatEstimates';
 import { appendUnit, formatKcal } from '../../localization/formatNumbers';
 import { getText } from '../../localization/text';
+import type { ScreenProps } from '../../navigation/routes';
 import type { CoachOverview } from '../../services/coach/coachOverview';
 import { EstimateSteps } from './EstimateSteps';
 import { StepRow } from './StepRow';
@@ -46,7 +48,7 @@ function Steps({ overview }: { overview: CoachOverview }) {
   );
 }
 
-export function CoachExplanationScreen() {
+export function CoachExplanationScreen({ navigation }: ScreenProps<'CoachExplanation'>) {
   const overview = useCoachOverview();
   return (
     <Screen header={<ScreenHeader title={getText('coach.explain')} />}>
@@ -56,6 +58,11 @@ export function CoachExplanationScreen() {
       {overview ? <Steps overview={overview} /> : <LoadingState />}
       <Notice
         message={getText('coachExplanation.limits', { kcal: formatKcal(MIN_COMPLETE_DAY_KCAL) })}
+      />
+      <Button
+        title={getText('coachExplanation.changeGoal')}
+        variant="secondary"
+        onPress={() => navigation.navigate('Profile')}
       />
     </Screen>
   );

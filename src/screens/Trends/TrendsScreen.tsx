@@ -11,11 +11,13 @@ import { LoadingState } from '../../components/feedback/LoadingState';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import type { DateRange } from '../../domain/dates';
-import { MIN_COMPLETE_DAY_KCAL } from '../../domain/expenditure';
-import { summarizeIntake, type IntakeDay } from '../../domain/intakeSummary';
+import {
+  MIN_TODAY_PCT_OF_TARGET,
+  summarizeIntake,
+  type IntakeDay,
+} from '../../domain/intakeSummary';
 import { useOpenDiary } from '../../hooks/useOpenDiary';
 import { formatDate } from '../../localization/formatDates';
-import { formatKcal } from '../../localization/formatNumbers';
 import { getText } from '../../localization/text';
 import { useToday } from '../../stores/dateStore';
 import { IntakeCard } from './IntakeCard';
@@ -44,7 +46,7 @@ function PeriodSummary({ range, days }: { range: DateRange; days: IntakeDay[] })
       <IntakeCard range={range} days={days} average={summary.kcal} />
       {summary.kcal && <MacroAveragesCard summary={summary} totalDayCount={days.length} />}
       <Caption align="center">
-        {getText('trends.rule', { kcal: formatKcal(MIN_COMPLETE_DAY_KCAL) })}
+        {getText('trends.rule', { percent: MIN_TODAY_PCT_OF_TARGET })}
       </Caption>
     </>
   );

@@ -1,30 +1,50 @@
 import { useNavigation } from '@react-navigation/native';
-import { makeStyles } from '@rneui/themed';
-import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 
 import { Button } from '../../components/base/Button';
-import { Card, ListCardItem } from '../../components/base/Card';
-import { Column } from '../../components/base/Stack';
+import { Card, ListCard } from '../../components/base/Card';
+import { ListRow } from '../../components/base/ListRow';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { LoadingState } from '../../components/feedback/LoadingState';
-import { LIST_CONTENT_STYLE, Screen } from '../../components/layout/Screen';
+import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/ScreenHeader';
+import { WeighInRow } from '../../components/weight/WeighInRow';
+import { profiles, weighIns } from '../../db/schema/records';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useWeighInHistory } from '../../hooks/useWeighInHistory';
 import { getText } from '../../localization/text';
+import { loadWeightOverview } from '../../services/weight/weightOverview';
+import { useToday } from '../../stores/dateStore';
 import { GoalRow } from './GoalRow';
 import { TrendCard } from './TrendCard';
-import { useWeightScreen } from './useWeightScreen';
-import { WeighInRow } from './WeighInRow';
 
-/** A new weigh-in is inserted at the top, which must not scroll the chart away. */
-const SCROLL_ANCHORING = { disabled: true };
+const DEFAULT_DAY_COUNT = 90;
+const RECENT_ROW_COUNT = 7;
 
 export function WeightScreen() {
-  const styles = useStyles();
   const navigation = useNavigation();
-  const { overview, history, dayCount, setDayCount, loadMoreHistory } = useWeightScreen();
+  const today = useToday();
+  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
+  const overview = useDatabaseQuery({
+    key: ['weightOverview', today, dayCount],
+    tables: [weighIns, profiles],
+    read: (connection) => loadWeightOverview(connection, today, dayCount),
+    keepsPreviousResult: true,
+  });
+  // The extra row shows whether there are more.
+  const history = useWeighInHistory(RECENT_ROW_COUNT + 1);
+  const header = <TabHeader title={getText('tabs.weight')} />;
 
-  const summary = (
-    <Column gap="md" style={styles.summary}>
+  if (overview === undefined || !history) {
+    return (
+      <Screen header={header}>
+        <LoadingState />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header}>
       {overview ? (
         <TrendCard overview={overview} dayCount={dayCount} onDayCountChange={setDayCount} />
       ) : (
@@ -42,30 +62,18 @@ export function WeightScreen() {
         onPress={() => navigation.navigate('WeighInEditor')}
       />
       {overview && <GoalRow goal={overview.goal} />}
-    </Column>
-  );
-
-  return (
-    <Screen header={<TabHeader title={getText('tabs.weight')} />} hasOwnScroll>
-      {overview === undefined || !history ? (
-        <LoadingState />
-      ) : (
-        <FlashList
-          data={history}
-          keyExtractor={(weighIn) => weighIn.date}
-          renderItem={({ item, index }) => (
-            <ListCardItem index={index} itemCount={history.length}>
-              <WeighInRow weighIn={item} />
-            </ListCardItem>
-          )}
-          ListHeaderComponent={summary}
-          onEndReached={loadMoreHistory}
-          maintainVisibleContentPosition={SCROLL_ANCHORING}
-          contentContainerStyle={LIST_CONTENT_STYLE}
-        />
-      )}
+      <ListCard>
+        {history.slice(0, RECENT_ROW_COUNT).map((weighIn) => (
+          <WeighInRow key={weighIn.date} weighIn={weighIn} />
+        ))}
+        {history.length > RECENT_ROW_COUNT && (
+          <ListRow
+            title={getText('weight.history')}
+            hasChevron
+            onPress={() => navigation.navigate('WeighInHistory')}
+          />
+        )}
+      </ListCard>
     </Screen>
   );
 }
-
-const useStyles = makeStyles(({ spacing }) => ({ summary: { paddingBottom: spacing.md } }));

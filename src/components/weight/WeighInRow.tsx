@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { ListRow } from '../../components/base/ListRow';
-import { Column, Row } from '../../components/base/Stack';
-import { SwipeToDelete } from '../../components/base/SwipeToDelete';
-import { Caption, Text } from '../../components/base/Text';
+import { ListRow } from '../base/ListRow';
+import { Column, Row } from '../base/Stack';
+import { SwipeToDelete } from '../base/SwipeToDelete';
+import { Caption, Text } from '../base/Text';
 import type { SmoothedWeighIn } from '../../domain/trend';
 import { runAction } from '../../hooks/useAction';
 import { useDeleteWeighIn } from '../../hooks/useDeleteWeighIn';

@@ -1,0 +1,20 @@
+import type { Page } from '@playwright/test';
+
+export function openTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', { name }).click();
+}
+
+export function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Starts on the Weight tab. `date` is an earlier date of the current month. */
+export async function addWeighIn(page: Page, weight: string, date?: string): Promise<void> {
+  await pressButton(page, 'Add weigh-in');
+  await page.getByLabel('Weight', { exact: true }).fill(weight);
+  if (date) {
+    await pressButton(page, 'Date: Today');
+    await pressButton(page, date);
+  }
+  await pressButton(page, 'Save');
+}

@@ -1,0 +1,42 @@
+import { createIngredient } from '../../src/domain/recipes';
+import { buildRecipe } from './builders';
+
+const ACCENTED_NAMES = [
+  'Crème fraîche épaisse',
+  'Jalapeño chillies, sliced',
+  'Gruyère, finely grated',
+  'Pâté de campagne',
+  'Açaí purée, unsweetened',
+  'Würstchen, geräuchert',
+  'Piment d’Espelette',
+  'Jamón ibérico de bellota',
+  'Bœuf haché, 5 % fat',
+  'Échalotes rosées',
+  'Smörgåsgurka, drained',
+  'Żurek starter',
+  'Phở noodles, cooked',
+  'Pão de queijo',
+  'Müsli ohne Zucker',
+  'Céleri-rave, peeled',
+  'Rødkål, shredded',
+  'Şehriye pilavı',
+  'Comté, aged 18 months',
+  'Pimentón de la Vera',
+];
+
+/** Twenty ingredients with accented names, and decimals in every value. */
+export function buildAccentedRecipe() {
+  return buildRecipe({
+    name: 'Crêpes à la façon de Zoë',
+    servings: 6,
+    cookedGrams: 2450,
+    ingredients: ACCENTED_NAMES.map((name, index) =>
+      createIngredient(name, 112.5 + index, {
+        kcal100: 231.57 + index,
+        protein100: 12.34,
+        carbs100: 23.45,
+        fat100: 10.67,
+      }),
+    ),
+  });
+}

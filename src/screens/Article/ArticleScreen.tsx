@@ -25,7 +25,8 @@ export function ArticleScreen({ route }: ScreenProps<'Article'>) {
   return (
     <Screen header={<ScreenHeader title={getText(`articles.${name}.title`)} />}>
       {SECTION_KEYS[name].map((key) => (
-        <Card key={key}>
+        // Focusable, so that a hardware keyboard can scroll a page without controls.
+        <Card key={key} tabIndex={0}>
           <Column gap="xs">
             <Heading>{getText(`articles.${key}.heading`)}</Heading>
             <Text color="textSecondary" selectable>

@@ -6,6 +6,8 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radii = { tile: 12, control: 14, card: 20, sheet: 24, pill: 999 };
 
 export const MIN_TOUCH_TARGET = 44;
+/** A text field with its border. Controls that share its row have the same height. */
+export const FIELD_HEIGHT = MIN_TOUCH_TARGET + 2;
 export const ANIMATION_DURATION_MS = 250;
 
 /** Caps font scaling for text inside a shape of fixed size, such as a ring or a tab. */

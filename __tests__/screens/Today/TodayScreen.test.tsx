@@ -102,6 +102,14 @@ describe('TodayScreen', () => {
     expect(screen.queryByText(/^Food of 2027-01-1[23]/)).toBeNull();
   });
 
+  it('opens Add Food for the selected day while that day is still loading', async () => {
+    await renderDiary();
+    await findSummary('0');
+    fireEvent.press(screen.getByRole('tab', { name: /15 January/ }));
+    fireEvent.press(screen.getByRole('button', { name: 'Add to Dinner' }));
+    expect(await screen.findByText('Plan for Dinner')).toBeOnTheScreen();
+  });
+
   it('stacks the ring above the bars at font scale 2', async () => {
     const window = Dimensions.get('window');
     Dimensions.set({ window: { ...window, fontScale: 2 } });

@@ -1,7 +1,7 @@
 import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 
-import { COMPACT_FONT_SCALE_LIMIT, MIN_TOUCH_TARGET, radii } from '../../theme/tokens';
+import { COMPACT_FONT_SCALE_LIMIT, FIELD_HEIGHT, radii } from '../../theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -48,7 +48,7 @@ const useStyles = makeStyles(({ colors }) => ({
   // The border forms the inset, so the touch target keeps the full height of the track.
   segment: {
     flex: 1,
-    minHeight: MIN_TOUCH_TARGET,
+    minHeight: FIELD_HEIGHT,
     justifyContent: 'center',
     borderRadius: radii.control,
     borderWidth: INSET,

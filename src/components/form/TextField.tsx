@@ -3,7 +3,7 @@ import { makeStyles } from '@rneui/themed';
 import { useState } from 'react';
 import type { StyleProp, TextInputProps, ViewStyle } from 'react-native';
 
-import { radii, typography } from '../../theme/tokens';
+import { MIN_TOUCH_TARGET, radii, typography } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { Column } from '../base/Stack';
 import { Caption, Text } from '../base/Text';
@@ -81,7 +81,7 @@ export function TextField(props: TextFieldProps) {
   );
 }
 
-const BORDER_WIDTH = 1.5;
+const BORDER_WIDTH = 1;
 
 const useStyles = makeStyles(({ colors, spacing }) => ({
   container: { paddingHorizontal: 0 },
@@ -99,7 +99,7 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
     fontFamily: typography.bodyMedium.fontFamily,
     fontSize: 16,
     color: colors.text,
-    minHeight: 46,
+    minHeight: MIN_TOUCH_TARGET,
     minWidth: 0,
     paddingHorizontal: 0,
   },

@@ -30,13 +30,13 @@ export function TodayScreen() {
           <>
             <DaySummary day={day} />
             {day.isIncomplete && <Notice message={getText('today.incompleteNotice')} />}
-            {day.entries.length === 0 && <EmptyDayCard date={day.date} />}
+            {day.entries.length === 0 && <EmptyDayCard date={selectedDate} />}
             <LayoutAnimationConfig key={day.date} skipEntering>
               <Column gap="md">
                 {MEALS.map((meal) => (
                   <MealSection
                     key={meal}
-                    destination={{ date: day.date, meal }}
+                    destination={{ date: selectedDate, meal }}
                     entries={filterByMeal(day.entries, meal)}
                     previousEntries={filterByMeal(previousEntries, meal)}
                   />

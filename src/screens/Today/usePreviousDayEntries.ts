@@ -10,7 +10,6 @@ export function usePreviousDayEntries(date: LocalDate): DiaryEntry[] {
   const entries = useDatabaseQuery({
     key: ['previousDayEntries', date],
     tables: [diaryEntries],
-    keepsPreviousResult: true,
     read: (connection) => listEntriesByDate(connection, shiftDate(date, -1)),
   });
   return filterByStatus(entries ?? [], 'eaten');

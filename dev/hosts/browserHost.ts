@@ -1,5 +1,3 @@
-import { TextInput } from 'react-native';
-
 import { createDatabase } from '../../src/db/database';
 import type { Network } from '../../src/services/device/network';
 import { createSettableNetwork } from '../../src/services/device/settableNetwork';
@@ -9,22 +7,8 @@ import { browserFiles } from '../standIns/browserFiles';
 import { createBrowserPhotos } from '../standIns/browserPhotos';
 import { BrowserScannerView } from '../standIns/BrowserScannerView';
 import { createOpenFoodFactsStandIn } from '../standIns/openFoodFacts';
+import { adaptBrowser } from './adaptBrowser';
 import type { Host } from './host';
-
-const PHONE_LIKE_CSS = `
-  input:focus, textarea:focus { outline: none; }
-  input { min-width: 0; }
-  * { -webkit-tap-highlight-color: transparent; scrollbar-width: none; }
-  body { overscroll-behavior: none; }
-`;
-
-function adaptBrowser(): void {
-  // react-native-web lacks this function, which the bottom sheet's text input calls on blur.
-  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
-  const style = document.createElement('style');
-  style.textContent = PHONE_LIKE_CSS;
-  document.head.append(style);
-}
 
 function createBrowserNetwork(): Network {
   const network = createSettableNetwork();

@@ -25,7 +25,7 @@ describe('the import screen', () => {
     await pressButton('Continue');
     await pressButton('Import');
 
-    expect(await screen.findByText('Imported 1 weigh-in.')).toBeOnTheScreen();
+    expect(await screen.findByText('Your history is in')).toBeOnTheScreen();
     expect(await listStoredRecords(services, 'weighIn')).toMatchObject([
       { date: '2026-01-02', kg: expect.closeTo(81.74) },
     ]);

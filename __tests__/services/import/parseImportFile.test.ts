@@ -100,6 +100,7 @@ describe('numbers', () => {
     ['Date;Calories\n2026-03-13;1 320,5', 1320.5],
     ['Date,Calories,Fat\n2026-03-13,1.325,0.125', 1.325],
     ['Date,Energy (kJ)\n2026-03-13,8368', 2000],
+    ['Date,Energy\n,(kJ)\n2026-03-13,8368', 2000],
     ['Date,Energy (kJ),Energy (kcal)\n2026-03-13,8400,2007', 2007],
   ])('reads %j as %d kcal', (text, expectedKcal) => {
     expect(parseOrThrow(text).entries[0]?.kcal).toBeCloseTo(expectedKcal, 3);

@@ -22,7 +22,7 @@ export async function listAllRecords<Type extends RecordType>(
   connection: Connection,
   type: Type,
 ): Promise<RecordOf<Type>[]> {
-  const table = RECORD_TABLES[type as RecordType];
+  const table = RECORD_TABLES[type];
   const records: RecordOf<Type>[] = [];
   for (;;) {
     const page = await connection

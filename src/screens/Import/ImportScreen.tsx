@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 
-import { getText } from '../../localization/text';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { getText } from '../../localization/text';
 import type { ScreenProps } from '../../navigation/routes';
 import { PreviewStep } from './PreviewStep';
 import { QuestionStep } from './QuestionStep';

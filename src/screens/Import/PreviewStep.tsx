@@ -40,7 +40,13 @@ export function PreviewStep({ header, opened, pickAction, onImport }: PreviewSte
         contentContainerStyle={LIST_CONTENT_STYLE}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
-          <PreviewSummary opened={opened} plan={plan} policy={policy} onPolicyChange={setPolicy} />
+          <PreviewSummary
+            opened={opened}
+            pickAction={pickAction}
+            plan={plan}
+            policy={policy}
+            onPolicyChange={setPolicy}
+          />
         }
         renderItem={({ item, index }) => (
           <ListCardItem index={index} itemCount={plan.skippedRows.length}>

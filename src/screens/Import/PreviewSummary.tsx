@@ -6,8 +6,10 @@ import { SegmentedControl } from '../../components/base/SegmentedControl';
 import { Column } from '../../components/base/Stack';
 import { Caption, Heading } from '../../components/base/Text';
 import { Notice } from '../../components/feedback/Notice';
+import { FileRow } from '../../components/files/FileRow';
 import { SectionLabel } from '../../components/layout/SectionLabel';
 import type { WeightUnit } from '../../domain/units';
+import type { Action } from '../../hooks/useAction';
 import { useWeightUnit } from '../../hooks/useSettings';
 import { formatDate } from '../../localization/formatDates';
 import { formatKcal, formatNumber, formatWeight } from '../../localization/formatNumbers';
@@ -75,7 +77,12 @@ function OverlapCard({ plan, policy, onPolicyChange }: OverlapProps) {
   );
 }
 
-export function PreviewSummary({ opened, ...overlapProps }: OverlapProps & { opened: OpenedFile }) {
+interface PreviewSummaryProps extends OverlapProps {
+  opened: OpenedFile;
+  pickAction: Action<[]>;
+}
+
+export function PreviewSummary({ opened, pickAction, ...overlapProps }: PreviewSummaryProps) {
   const styles = useStyles();
   const weightUnit = useWeightUnit();
   const { plan } = overlapProps;
@@ -84,10 +91,10 @@ export function PreviewSummary({ opened, ...overlapProps }: OverlapProps & { ope
   return (
     <Column gap="md" style={styles.summary}>
       <ListCard>
-        <ListRow
-          icon="document-text-outline"
+        <FileRow
           title={getText(`import.sources.${opened.source}`)}
-          subtitle={opened.fileName}
+          fileName={opened.fileName}
+          pickAction={pickAction}
         />
         {range && (
           <ListRow

@@ -78,7 +78,7 @@ export function DoneStep({ header, summary, pickAction, undoAction, onDone }: Do
         <EmptyState
           icon="checkmark-circle-outline"
           title={getText('import.doneTitle')}
-          message={getText('import.doneMessage', { counts: describeCounts(summary) })}
+          message={describeCounts(summary)}
         >
           <Button
             title={getText('import.importAnother')}

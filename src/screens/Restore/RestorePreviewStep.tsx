@@ -7,11 +7,13 @@ import { OptionCard } from '../../components/base/OptionCard';
 import { Column } from '../../components/base/Stack';
 import { Notice } from '../../components/feedback/Notice';
 import { showToast } from '../../components/feedback/toasts';
+import { FileRow } from '../../components/files/FileRow';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { SectionLabel } from '../../components/layout/SectionLabel';
 import { useServices } from '../../context/ServicesContext';
 import { toLocalDate } from '../../domain/dates';
+import type { RecordType } from '../../domain/records/recordTypes';
 import { useAction, type Action } from '../../hooks/useAction';
 import { formatDate } from '../../localization/formatDates';
 import { formatKcal, formatNumber } from '../../localization/formatNumbers';
@@ -24,12 +26,26 @@ import {
 } from '../../services/backup/restoreBackup';
 import type { OpenedBackup } from './useRestore';
 
+const DISPLAY_ORDER: RecordType[] = [
+  'diaryEntry',
+  'weighIn',
+  'food',
+  'recipe',
+  'pantryItem',
+  'targetSet',
+  'profile',
+  'dayStatus',
+];
+
 function CountList({ counts }: Pick<RestorePreview, 'counts'>) {
+  const orderedCounts = [...counts].sort(
+    (first, second) => DISPLAY_ORDER.indexOf(first.type) - DISPLAY_ORDER.indexOf(second.type),
+  );
   return (
     <>
       <SectionLabel>{getText('restore.contents')}</SectionLabel>
       <ListCard>
-        {counts.map(({ type, fileCount, restoredCount }) => (
+        {orderedCounts.map(({ type, fileCount, restoredCount }) => (
           <ListRow
             key={type}
             title={getText(`restore.types.${type}`)}
@@ -106,10 +122,10 @@ export function RestorePreviewStep({ opened, pickAction, onRestored }: RestorePr
       }
     >
       <ListCard>
-        <ListRow
-          icon="archive-outline"
+        <FileRow
           title={getText('restore.createdAt', { date: createdDate })}
-          subtitle={fileName}
+          fileName={fileName}
+          pickAction={pickAction}
         />
       </ListCard>
       <Notice icon="shield-checkmark-outline" message={describeOutcome(preview)} />

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { mapColumns, type Columns, type Field } from './columns';
+import { mapColumns, parseUnit, type Columns, type Field } from './columns';
 import type { ImportFailure } from './importTypes';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -58,6 +58,14 @@ function findHeader(text: string): Header | ImportFailure {
   return { status: 'failed', problem: isFoodList ? 'noEnergyColumn' : 'noValueColumn' };
 }
 
+/** Some spreadsheets state the units, such as "(kJ)", in a row of their own under the header. */
+function applyUnitRow(columns: Columns, { cells }: Row): void {
+  for (const field of ['kcal', 'weight'] as const) {
+    const column = columns[field];
+    if (column) column.unit ??= parseUnit(cells[field]?.replace(/[()[\]]/g, '') ?? '');
+  }
+}
+
 /** Keeps only the mapped cells of each row, so memory does not grow with the number of columns. */
 export function readTable(fileText: string): Table | ImportFailure {
   const text = fileText.replace(/\r\n?/g, '\n');
@@ -93,6 +101,7 @@ export function readTable(fileText: string): Table | ImportFailure {
   });
 
   if (failure) return failure;
-  if (rows.length === 0) return { status: 'failed', problem: 'noRows' };
+  if (!rows[0]) return { status: 'failed', problem: 'noRows' };
+  applyUnitRow(header.columns, rows[0]);
   return { status: 'read', ...header, rows };
 }

@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { createNumberSchema, createTextSchema } from '../../components/form/fieldSchemas';
 import { convertToUnit, toBasisQuantity, type AmountUnit } from '../../domain/amounts';
-import { MAX_KCAL_PER_100, MAX_QUANTITY } from '../../domain/limits';
+import { MAX_QUANTITY } from '../../domain/limits';
 import { MACROS } from '../../domain/nutrition';
 import {
   findIngredientProblem,
@@ -19,15 +19,16 @@ export const NUTRIENT_FIELDS = ['kcal', ...MACROS] as const;
 export type NutrientField = (typeof NUTRIENT_FIELDS)[number];
 
 const quantitySchema = createNumberSchema({ isPositive: true, max: MAX_QUANTITY });
-const macroSchema = createNumberSchema({ max: MAX_QUANTITY });
+/** The upper limits depend on the weight, so `findIngredientProblem` applies them. */
+const nutrientSchema = createNumberSchema({ max: Infinity });
 
 const fieldsSchema = z.object({
   name: createTextSchema(),
   quantity: quantitySchema,
-  kcal: createNumberSchema({ max: (MAX_QUANTITY * MAX_KCAL_PER_100) / 100 }),
-  protein: macroSchema,
-  carbs: macroSchema,
-  fat: macroSchema,
+  kcal: nutrientSchema,
+  protein: nutrientSchema,
+  carbs: nutrientSchema,
+  fat: nutrientSchema,
 });
 
 function formatNutrient(ingredient: IngredientDraft, field: NutrientField): string {

@@ -1,0 +1,118 @@
+import type { Page } from '@playwright/test';
+
+import { buildAccentedRecipe } from '../__tests__/support/sharedRecipes';
+import { openTab, pressButton } from './support/coachActions';
+import { getSheet } from './support/diary';
+import { expect, test } from './support/fixtures';
+import { fillFields } from './support/foods';
+import { openApp } from './support/openApp';
+import { captureQrCode, openEstimate, openRecipe, scanContent, scanImage } from './support/recipes';
+
+const getTotals = (page: Page) => page.getByRole('group', { name: 'Per serving' });
+
+function listIngredientTexts(page: Page): Promise<string[]> {
+  return page
+    .getByText(/^[\d,.]+.g · [\d,]+.kcal$/)
+    .filter({ visible: true })
+    .allInnerTexts();
+}
+
+test('acceptance 10: a described meal becomes an editable recipe with the Estimate badge', async ({
+  page,
+}) => {
+  await openApp(page, { sample: 'onboarded', store: 'pro' });
+  await openEstimate(page);
+  await fillFields(page, { 'What did you eat?': 'chicken burrito with rice and guacamole' });
+  await pressButton(page, 'Estimate');
+  await pressButton(page, 'Send');
+  await expect(getTotals(page)).toContainText('840');
+
+  await pressButton(page, /^Guacamole/);
+  await fillFields(page, { Amount: '100' });
+  await pressButton(page, 'Done');
+  await expect(getTotals(page)).toContainText('918');
+
+  await pressButton(page, 'Save recipe');
+  await pressButton(page, 'Log it');
+  const sheet = getSheet(page);
+  await sheet.getByRole('button', { name: 'Add to Dinner' }).click();
+  const burrito = page.getByRole('button', { name: /^Chicken burrito with rice and guacamole/ });
+  await expect(burrito).toContainText(/Estimate.*918/);
+
+  await openTab(page, 'Recipes');
+  await expect(burrito).toContainText(/Estimate.*918.kcal a serving/);
+});
+
+test('acceptance 11: a recipe’s QR code imports it on a second device', async ({
+  page,
+  openDevice,
+}) => {
+  await openApp(page, { sample: 'week1' });
+  await openRecipe(page, 'Beef chilli');
+  const expectedTotals = await getTotals(page).innerText();
+  const expectedIngredients = await listIngredientTexts(page);
+  await pressButton(page, 'Share by QR');
+  const image = await captureQrCode(page);
+
+  const secondPage = await openDevice();
+  await openApp(secondPage, { sample: 'onboarded' });
+  await scanImage(secondPage, image);
+  await expect(secondPage.getByRole('heading', { name: 'Beef chilli' })).toBeVisible();
+  expect(await getTotals(secondPage).innerText()).toBe(expectedTotals);
+  expect(expectedIngredients).toHaveLength(4);
+  expect(await listIngredientTexts(secondPage)).toEqual(expectedIngredients);
+
+  await pressButton(secondPage, 'Save');
+  await openRecipe(secondPage, 'Beef chilli');
+  await expect(secondPage.getByRole('textbox', { name: /Cooked weight/ })).toHaveValue('1600');
+  expect(await getTotals(secondPage).innerText()).toBe(expectedTotals);
+});
+
+test('20 ingredients with accented names survive a QR code shown in dark mode', async ({
+  page,
+  openDevice,
+}) => {
+  const recipe = buildAccentedRecipe();
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await openApp(page, { sample: 'onboarded' });
+  await scanContent(page, { type: 'recipe', recipe });
+  await pressButton(page, 'Save');
+  await openRecipe(page, recipe.name);
+  await pressButton(page, 'Share by QR');
+  const image = await captureQrCode(page);
+
+  const secondPage = await openDevice();
+  await openApp(secondPage, { sample: 'onboarded' });
+  await scanImage(secondPage, image);
+  await pressButton(secondPage, 'Save');
+  await openRecipe(secondPage, recipe.name);
+
+  for (const { name } of recipe.ingredients) {
+    await expect(secondPage.getByText(name, { exact: true })).toBeAttached();
+  }
+});
+
+test('a dragged ingredient keeps its new position after a restart', async ({ page }) => {
+  await openApp(page, { sample: 'week1' });
+  await openRecipe(page, 'Beef chilli');
+  await expect(getTotals(page)).toBeVisible();
+  const [first, second, ...others] = await listIngredientTexts(page);
+  const swapButton = page.getByRole('button', { name: /^Swap/ }).first();
+  await swapButton.hover();
+  const { x, y, width, height } = (await swapButton.boundingBox())!;
+
+  // The drag handle is as wide as the Swap button and follows it.
+  await page.mouse.move(x + width * 1.5, y + height / 2);
+  await page.mouse.down();
+  await page.waitForTimeout(500);
+  await page.mouse.move(x + width * 1.5, y + height * 2, { steps: 10 });
+  await page.waitForTimeout(500);
+  await page.mouse.up();
+  await expect.poll(() => listIngredientTexts(page)).toEqual([second, first, ...others]);
+  await pressButton(page, 'Save');
+  await expect(page.getByText('Beef chilli saved to your recipes')).toBeVisible();
+
+  await openApp(page);
+  await openRecipe(page, 'Beef chilli');
+  await expect.poll(() => listIngredientTexts(page)).toEqual([second, first, ...others]);
+});

@@ -79,9 +79,17 @@ it('uploads the profile and targets without a question to an empty account', asy
   expect(await readSetup(await createSignedInDevice(email))).toEqual(DEVICE_SETUP);
 });
 
-it('asks nothing when the device already has the same profile and targets', async () => {
+it('asks nothing when the device holds newer copies of the same records', async () => {
   await newDevice.save('profile', ...(await oldDevice.list('profile')));
   await newDevice.save('targetSet', ...(await oldDevice.list('targetSet')));
+
+  await signInAndSync();
+
+  expect(await newDevice.readStatus()).toMatchObject({ setupConflict: null, pendingCount: 0 });
+});
+
+it('asks nothing when onboarding produced the same profile and targets', async () => {
+  await saveSetup(newDevice, ACCOUNT_SETUP, 0);
 
   await signInAndSync();
 

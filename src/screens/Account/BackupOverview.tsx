@@ -63,12 +63,14 @@ export function BackupOverview({ email, status }: { email: string; status: SyncS
       <BackupStatusCard phase={phase} restoreProgress={status.state.restoreProgress} />
       <RejectedRecordsNotice {...status.rejections} />
       <ListCard>
-        <ListRow title={getText('account.signedInAs')} trailing={email} />
-        <ListRow
-          title={getText('account.lastBackup')}
-          trailing={formatLastBackup(status.state.lastSyncAt, today)}
-        />
-        {phase !== 'paused' && (
+        <ListRow title={getText('account.signedInAs')} subtitle={email} />
+        {phase !== 'notSetUp' && (
+          <ListRow
+            title={getText('account.lastBackup')}
+            trailing={formatLastBackup(status.state.lastSyncAt, today)}
+          />
+        )}
+        {phase !== 'notSetUp' && phase !== 'paused' && (
           <ListRow
             title={getText('account.pendingChanges')}
             trailing={formatNumber(status.pendingCount)}

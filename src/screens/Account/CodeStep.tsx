@@ -2,6 +2,8 @@ import { useState } from 'react';
 
 import { Button } from '../../components/base/Button';
 import { Card } from '../../components/base/Card';
+import { Column } from '../../components/base/Stack';
+import { Text } from '../../components/base/Text';
 import { Notice } from '../../components/feedback/Notice';
 import { showToast } from '../../components/feedback/toasts';
 import { useServices } from '../../context/ServicesContext';
@@ -16,6 +18,7 @@ import {
 } from '../../services/account/signIn';
 import type { ApiFailure } from '../../services/api/apiFailure';
 import { requestSync } from '../../stores/syncStore';
+import { MIN_TOUCH_TARGET } from '../../theme/tokens';
 import { AccountFrame } from './AccountFrame';
 import { CodeField } from './CodeField';
 import { getFailureText } from './getFailureText';
@@ -54,7 +57,6 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
     showToast(getText('account.code.resent'));
   });
 
-  const isResendBlocked = countdown.remainingSeconds > 0;
   return (
     <AccountFrame
       intro={{
@@ -74,18 +76,21 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
       <Card>
         <CodeField code={code} error={codeError} onChange={changeCode} />
       </Card>
-      <Button
-        title={
-          isResendBlocked
-            ? getText('account.code.resendIn', { seconds: countdown.remainingSeconds })
-            : getText('account.code.resend')
-        }
-        variant="plain"
-        isCompact
-        onPress={resendAction.run}
-        isLoading={resendAction.isPending}
-        isDisabled={isResendBlocked}
-      />
+      {countdown.remainingSeconds > 0 ? (
+        <Column justify="center" style={{ minHeight: MIN_TOUCH_TARGET }}>
+          <Text color="textSecondary" align="center" isTabular>
+            {getText('account.code.resendIn', { seconds: countdown.remainingSeconds })}
+          </Text>
+        </Column>
+      ) : (
+        <Button
+          title={getText('account.code.resend')}
+          variant="plain"
+          isCompact
+          onPress={resendAction.run}
+          isLoading={resendAction.isPending}
+        />
+      )}
       <Button
         title={getText('account.code.changeEmail')}
         variant="plain"

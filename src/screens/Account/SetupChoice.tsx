@@ -7,6 +7,7 @@ import { Text } from '../../components/base/Text';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { joinDetails } from '../../localization/formatAmounts';
+import { formatDate } from '../../localization/formatDates';
 import { formatKcal, formatNumber } from '../../localization/formatNumbers';
 import { getText } from '../../localization/text';
 import {
@@ -31,7 +32,10 @@ function describeSetup({ profile, targetSets: [targetSet] }: Setup): string {
     getText('nutrients.short.carbs', { grams: formatNumber(targetSet.carbsG) }),
     getText('nutrients.short.fat', { grams: formatNumber(targetSet.fatG) }),
   );
-  return `${macroLine}\n${profileLine}`;
+  const dateLine = getText('account.setup.since', {
+    date: formatDate(targetSet.effectiveFrom, 'withYear'),
+  });
+  return [macroLine, profileLine, dateLine].join('\n');
 }
 
 export function SetupChoice({ conflict }: { conflict: SetupConflict }) {

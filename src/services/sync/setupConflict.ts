@@ -83,9 +83,20 @@ async function overwriteProfile(
   if (serverRecord) await writeServerRecords(transaction, 'profile', [serverRecord]);
 }
 
+function serializeSetup(profile: Profile, targetSet: TargetSet | undefined): string {
+  const { kcal, proteinG, carbsG, fatG } = targetSet ?? {};
+  return JSON.stringify([profileSchema.parse(profile), kcal, proteinG, carbsG, fatG]);
+}
+
+function hasDifference({ device, account }: SetupConflict): boolean {
+  const [accountSet] = account.targetSets;
+  const [deviceSet = accountSet] = device.targetSets;
+  return serializeSetup(device.profile, deviceSet) !== serializeSetup(account.profile, accountSet);
+}
+
 /**
- * Adopts the account's profile when there is nothing to choose: before onboarding, or after
- * restoring a backup file of the same diary. Returns the profile that stays held, or null.
+ * Adopts the account's profile when there is nothing to choose: before onboarding, or when the
+ * profile and the newest targets are equal. Returns the profile that stays held, or null.
  */
 export async function releaseHeldProfile(
   transaction: Transaction,
@@ -93,12 +104,7 @@ export async function releaseHeldProfile(
 ): Promise<SyncRecord | null> {
   if (!heldProfile) return null;
   const conflict = await readSetupConflict(transaction, heldProfile);
-  const hasDifference =
-    conflict &&
-    (conflict.device.targetSets.length > 0 ||
-      JSON.stringify(profileSchema.parse(conflict.device.profile)) !==
-        JSON.stringify(conflict.account.profile));
-  if (hasDifference) return heldProfile;
+  if (conflict && hasDifference(conflict)) return heldProfile;
   await overwriteProfile(transaction, heldProfile);
   return null;
 }

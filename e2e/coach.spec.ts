@@ -60,12 +60,8 @@ test('acceptance 8: accepting as a Pro user changes the target from today on', a
   await pressButton(page, 'Accept');
 
   await pressButton(page, 'View targets');
-  await expect(
-    page
-      .getByText(/^Coach\b/)
-      .filter({ visible: true })
-      .first(),
-  ).toBeVisible();
+  const currentTargets = page.getByText(/^From /).locator('..');
+  await expect(currentTargets.getByText('Coach', { exact: true })).toBeVisible();
   await pressButton(page, 'Back');
 
   await openTab(page, 'Today');

@@ -18,7 +18,7 @@ test('the Weight tab with twelve weeks', async ({ page }) => {
 
   await pressButton(page, /^Yesterday/);
   await captureScreen(page, 'weight-editor');
-  await page.getByLabel('Weight', { exact: true }).fill('58');
+  await page.getByRole('textbox', { name: 'Weight' }).fill('58');
   await pressButton(page, 'Save');
   await captureScreen(page, 'weight-editor-confirmation');
 });
@@ -29,7 +29,7 @@ test('the Weight tab with one weigh-in and with none', async ({ page }) => {
   await captureScreen(page, 'weight-one');
 
   await pressButton(page, 'Add weigh-in');
-  await page.getByLabel('Weight', { exact: true }).fill('8');
+  await page.getByRole('textbox', { name: 'Weight' }).fill('8');
   await pressButton(page, 'Save');
   await captureScreen(page, 'weight-editor-error');
   await pressButton(page, 'Back');

@@ -16,6 +16,7 @@ export const MIN_WEIGH_IN_COUNT = 6;
 export const MIN_COMPLETE_DAY_KCAL = 800;
 
 const LOW_DAY_SHARE_OF_MEDIAN = 0.6;
+const MAX_DEVIATION_FROM_FORMULA = 0.5;
 
 /** The margin for water noise, and the additional margin of a new trend, which still lags. */
 const NOISE_MARGIN_KCAL = 140;
@@ -112,6 +113,14 @@ export function estimateExpenditure(input: {
 /** The kcal a day that `trendChange` stored; negative for a loss. */
 export function calculateEnergyBalance({ changeKg, dayCount }: TrendChange): number {
   return (changeKg * KCAL_PER_KG) / dayCount;
+}
+
+/** A deviation this large is more likely a typo or unlogged food than a real expenditure. */
+export function isImplausibleEstimate(estimate: ExpenditureEstimate, formulaKcal: number): boolean {
+  if (estimate.confidence !== 'ok') return false;
+  return (
+    Math.abs(estimate.expenditureKcal - formulaKcal) > formulaKcal * MAX_DEVIATION_FROM_FORMULA
+  );
 }
 
 /** The days that count towards the estimate of `date` although they may be partly logged. */

@@ -2,14 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { findSuggestion } from '../../../src/db/repositories/coach';
 import { buildEntry } from '../../support/builders';
-import {
-  createCoachServices,
-  refreshCoach,
-  seedFlatDays,
-  seedRecords,
-} from '../../support/coachData';
+import { createCoachServices, refreshCoach, seedFlatDays } from '../../support/coachData';
 import { pressButton } from '../../support/pressControls';
 import { openTab, renderApp } from '../../support/renderApp';
+import { storeRecords } from '../../support/storedRecords';
 
 const waitForBadgeRemoval = () =>
   waitFor(() => expect(screen.queryByText('1', { includeHiddenElements: true })).toBeNull());
@@ -39,7 +35,7 @@ describe('the Coach tab', () => {
     expect(screen.getByText('Starting guess')).toBeOnTheScreen();
 
     const entry = buildEntry({ date: '2026-12-31', kcal: 2000 });
-    await act(() => seedRecords(services, 'diaryEntry', [entry]));
+    await act(() => storeRecords(services, 'diaryEntry', [entry]));
 
     expect(await screen.findByText('New targets suggested')).toBeOnTheScreen();
     expect(screen.getByText('You burn about')).toBeOnTheScreen();
@@ -64,6 +60,7 @@ describe('the Coach tab', () => {
   it.each([
     ['on target', 2440, 'You’re on target'],
     ['at the floor', 1500, /never suggests less than 1,200 kcal/],
+    ['estimated implausibly low', 900, /far from what’s usual for your size/],
   ])('says when the user is %s', async (_, kcal, expectedText) => {
     await openCoachTab(21, kcal);
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
@@ -82,7 +79,7 @@ describe('the Coach tab', () => {
   it('leaves out a low day that the user marks incomplete', async () => {
     const services = await openCoachTab(20);
     const entry = buildEntry({ date: '2026-12-24', kcal: 950 });
-    await act(() => seedRecords(services, 'diaryEntry', [entry]));
+    await act(() => storeRecords(services, 'diaryEntry', [entry]));
     await screen.findByText('1,950');
     await pressButton(/^Incomplete/);
     expect(await screen.findByText('20 · needs 14')).toBeOnTheScreen();

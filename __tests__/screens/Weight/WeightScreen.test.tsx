@@ -3,9 +3,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { findLatestWeighIn } from '../../../src/db/repositories/weighIns';
 import { updateSettings } from '../../../src/services/settings/settings';
 import { buildWeighIn } from '../../support/builders';
-import { createCoachServices, seedFlatDays, seedRecords } from '../../support/coachData';
+import { createCoachServices, seedFlatDays } from '../../support/coachData';
 import { pressButton } from '../../support/pressControls';
 import { openTab, renderApp } from '../../support/renderApp';
+import { storeRecords } from '../../support/storedRecords';
 
 const findWeightField = () => screen.findByDisplayValue(/.*/);
 const readLatestWeighIn = (services) => act(() => services.database.read(findLatestWeighIn));
@@ -40,7 +41,7 @@ describe('the Weight tab', () => {
 
   it('keeps the exact weight when only the date is changed', async () => {
     const services = await createCoachServices();
-    await seedRecords(services, 'weighIn', [buildWeighIn({ kg: 81.737 })]);
+    await storeRecords(services, 'weighIn', [buildWeighIn({ kg: 81.737 })]);
     await openWeightTab(services);
     fireEvent.press(await screen.findByText('81.7 kg'));
     await pressButton('Date: Today');

@@ -3,14 +3,10 @@ import { getToday } from '../../../src/services/clock';
 import { clearDayStatus, setDayIncomplete } from '../../../src/services/coach/dayStatus';
 import { listWeeklyEstimates } from '../../../src/services/coach/weeklyEstimates';
 import { buildEntry } from '../../support/builders';
-import {
-  createCoachServices,
-  refreshCoach,
-  seedFlatDays,
-  seedRecords,
-} from '../../support/coachData';
+import { createCoachServices, refreshCoach, seedFlatDays } from '../../support/coachData';
 import { createSqlJsExecutor, createTestDatabase } from '../../support/createTestDatabase';
 import { createTestServices } from '../../support/createTestServices';
+import { storeRecords } from '../../support/storedRecords';
 
 async function listHistoryKcal(services) {
   const history = await services.database.read((connection) =>
@@ -37,7 +33,7 @@ describe('the weekly estimate', () => {
   it('appears with its suggestion and history point on the day after the 14th day', async () => {
     const services = await createCoachServices();
     await seedFlatDays(services, 13);
-    await seedRecords(services, 'diaryEntry', [buildEntry({ kcal: 2000 })]);
+    await storeRecords(services, 'diaryEntry', [buildEntry({ kcal: 2000 })]);
     const readStates = async () => {
       const { estimate, advice } = await refreshCoach(services);
       return [estimate.confidence, advice.status, (await listHistoryKcal(services)).at(-1)];
@@ -52,7 +48,7 @@ describe('the weekly estimate', () => {
     const services = await createCoachServices();
     await seedFlatDays(services, 21);
     const entry = buildEntry({ date: '2027-01-13', kcal: 900, status: 'planned' });
-    await seedRecords(services, 'diaryEntry', [entry]);
+    await storeRecords(services, 'diaryEntry', [entry]);
     expect((await refreshCoach(services)).estimate.expenditureKcal).toBe(2000);
   });
 
@@ -73,7 +69,7 @@ describe('the weekly estimate', () => {
     await seedFlatDays(services, 21);
     await refreshCoach(services);
     services.clock.advanceDays(2);
-    await seedRecords(services, 'diaryEntry', [buildEntry({ date: '2027-01-10', kcal: 2100 })]);
+    await storeRecords(services, 'diaryEntry', [buildEntry({ date: '2027-01-10', kcal: 2100 })]);
     expect(await refreshCoach(services)).toMatchObject({
       estimate: { calculatedOn: '2027-01-14', expenditureKcal: 2100 },
       advice: { status: 'pending', recommendation: { targets: { kcal: 1660 } }, daysLeft: 12 },
@@ -149,7 +145,7 @@ describe('a suspiciously low day', () => {
   async function createServicesWithLowDay() {
     const services = await createCoachServices();
     await seedFlatDays(services, 20);
-    await seedRecords(services, 'diaryEntry', [buildEntry({ date: LOW_DATE, kcal: 950 })]);
+    await storeRecords(services, 'diaryEntry', [buildEntry({ date: LOW_DATE, kcal: 950 })]);
     return services;
   }
 

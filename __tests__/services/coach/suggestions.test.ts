@@ -11,8 +11,8 @@ import {
   listDatesUpTo,
   refreshCoach,
   seedFlatDays,
-  seedRecords,
 } from '../../support/coachData';
+import { storeRecords } from '../../support/storedRecords';
 
 const TODAY = '2027-01-14';
 
@@ -32,7 +32,7 @@ const readTargetSet = (services, date) =>
 function changeTarget(services, overrides) {
   const createdAt = `${TODAY}T23:00:00.000Z`;
   const targetSet = buildTargetSet({ effectiveFrom: TODAY, createdAt, ...overrides });
-  return seedRecords(services, 'targetSet', [targetSet]);
+  return storeRecords(services, 'targetSet', [targetSet]);
 }
 
 describe('a free user with 21 flat days', () => {
@@ -83,7 +83,7 @@ describe('acceptSuggestion', () => {
   it('suggests again that week after a change of the goal', async () => {
     const services = await createPendingServices();
     await acceptSuggestion(services);
-    await seedRecords(services, 'profile', [buildProfile({ goal: 'gain' })]);
+    await storeRecords(services, 'profile', [buildProfile({ goal: 'gain' })]);
     expect(await readAdvice(services)).toMatchObject({
       status: 'pending',
       recommendation: { targets: { kcal: 2440 } },
@@ -141,7 +141,7 @@ describe('a pending suggestion', () => {
   it('follows a change of the goal in a week without an estimate', async () => {
     const services = await createPendingServices();
     services.clock.advanceDays(13);
-    await seedRecords(services, 'profile', [buildProfile({ goal: 'gain' })]);
+    await storeRecords(services, 'profile', [buildProfile({ goal: 'gain' })]);
     expect(await acceptSuggestion(services)).toMatchObject({ kcal: 2440 });
   });
 });

@@ -2,8 +2,9 @@ import { summarizeIntake } from '../../../src/domain/intakeSummary';
 import { setDayIncomplete } from '../../../src/services/coach/dayStatus';
 import { listIntakeDays } from '../../../src/services/trends/intakeDays';
 import { buildEntry, buildTargetSet } from '../../support/builders';
-import { createCoachServices, listDatesUpTo, seedRecords } from '../../support/coachData';
+import { createCoachServices, listDatesUpTo } from '../../support/coachData';
 import { runInTimeZone } from '../../support/runInTimeZone';
+import { storeRecords } from '../../support/storedRecords';
 
 const TODAY = '2027-01-14';
 const WEEK = { startDate: '2027-01-08', endDate: TODAY };
@@ -14,7 +15,7 @@ async function createServicesWith(extraEntries = []) {
   const entries = listDatesUpTo('2027-01-13', 4).map((date) =>
     buildEntry({ date, kcal: 2100, protein: 100 }),
   );
-  await seedRecords(services, 'diaryEntry', [...entries, ...extraEntries]);
+  await storeRecords(services, 'diaryEntry', [...entries, ...extraEntries]);
   return services;
 }
 
@@ -26,7 +27,7 @@ describe('listIntakeDays', () => {
   it('gives each day the target that applied on it', async () => {
     const services = await createServicesWith();
     const targetSet = buildTargetSet({ kcal: 1800, effectiveFrom: '2027-01-12' });
-    await seedRecords(services, 'targetSet', [targetSet]);
+    await storeRecords(services, 'targetSet', [targetSet]);
     const targets = (await readDays(services)).map((day) => day.targets.kcal);
     expect(targets).toEqual([2000, 2000, 2000, 2000, 1800, 1800, 1800]);
   });

@@ -6,7 +6,8 @@ import {
   loadWeightOverview,
 } from '../../../src/services/weight/weightOverview';
 import { buildWeighIn } from '../../support/builders';
-import { createCoachServices, listDatesUpTo, seedRecords } from '../../support/coachData';
+import { createCoachServices, listDatesUpTo } from '../../support/coachData';
+import { storeRecords } from '../../support/storedRecords';
 
 const TODAY = '2027-01-14';
 const YESTERDAY = '2027-01-13';
@@ -14,7 +15,7 @@ const YESTERDAY = '2027-01-13';
 async function createServicesWith(kgByDate: Record<string, number>) {
   const services = await createCoachServices();
   const weighIns = Object.entries(kgByDate).map(([date, kg]) => buildWeighIn({ date, kg }));
-  await seedRecords(services, 'weighIn', weighIns);
+  await storeRecords(services, 'weighIn', weighIns);
   return services;
 }
 
@@ -107,7 +108,7 @@ describe('the bounded reads of 1,800 weigh-ins', () => {
       buildWeighIn({ date, kg: 80 + 5 * Math.sin(index / 40) + (index % 3) }),
     );
     const services = await createCoachServices();
-    await seedRecords(services, 'weighIn', weighIns);
+    await storeRecords(services, 'weighIn', weighIns);
     const trend = calculateTrend(weighIns, TODAY);
     const { read } = services.database;
 

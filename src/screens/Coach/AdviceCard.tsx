@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button } from '../../components/base/Button';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { useWeightUnit } from '../../hooks/useSettings';
@@ -48,14 +47,11 @@ export function AdviceCard({ overview: { advice, currentTargets } }: { overview:
           icon="checkmark-done-outline"
           title={getText('coach.accepted.title')}
           message={getText('coach.accepted.message', { kcal })}
-        >
-          <Button
-            title={getText('coach.accepted.action')}
-            variant="secondary"
-            isCompact
-            onPress={() => navigation.navigate('Targets')}
-          />
-        </StatusCard>
+          action={{
+            title: getText('coach.accepted.action'),
+            onPress: () => navigation.navigate('Targets'),
+          }}
+        />
       );
     case 'dismissed':
       return (
@@ -63,14 +59,8 @@ export function AdviceCard({ overview: { advice, currentTargets } }: { overview:
           icon="close-circle-outline"
           title={getText('coach.dismissed.title')}
           message={getText('coach.dismissed.message', { kcal })}
-        >
-          <Button
-            title={getText('coach.dismissed.action')}
-            variant="secondary"
-            isCompact
-            onPress={restoreAction.run}
-          />
-        </StatusCard>
+          action={{ title: getText('coach.dismissed.action'), onPress: restoreAction.run }}
+        />
       );
     case 'expired':
       return (

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { Card } from '../../components/base/Card';
 import { IconButton } from '../../components/base/IconButton';
 import { HeroFigure } from '../../components/charts/HeroFigure';
+import { Notice } from '../../components/feedback/Notice';
+import { isImplausibleEstimate } from '../../domain/expenditure';
 import { formatEstimate, formatLikelyRange } from '../../localization/formatEstimates';
 import { getText } from '../../localization/text';
 import type { CoachOverview } from '../../services/coach/coachOverview';
@@ -36,6 +38,7 @@ function HistoryChart({ hasCurrentEstimate }: { hasCurrentEstimate: boolean }) {
 
 export function EstimateCard({ overview }: { overview: CoachOverview }) {
   const navigation = useNavigation();
+  const { estimate, formulaKcal } = overview;
   return (
     <Card>
       <HeroFigure
@@ -50,7 +53,10 @@ export function EstimateCard({ overview }: { overview: CoachOverview }) {
           />
         }
       />
-      <HistoryChart hasCurrentEstimate={overview.estimate.confidence === 'ok'} />
+      {formulaKcal !== null && isImplausibleEstimate(estimate, formulaKcal) && (
+        <Notice tone="warning" message={getText('coach.implausible')} />
+      )}
+      <HistoryChart hasCurrentEstimate={estimate.confidence === 'ok'} />
     </Card>
   );
 }

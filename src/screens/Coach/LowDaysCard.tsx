@@ -1,5 +1,6 @@
 import { makeStyles } from '@rneui/themed';
 
+import { ButtonRow } from '../../components/base/ButtonRow';
 import { Icon } from '../../components/base/Icon';
 import { Column, Row } from '../../components/base/Stack';
 import { Text } from '../../components/base/Text';
@@ -14,7 +15,6 @@ import { formatKcal } from '../../localization/formatNumbers';
 import { getText } from '../../localization/text';
 import { clearDayStatus, setDayIncomplete } from '../../services/coach/dayStatus';
 import { MIN_TOUCH_TARGET } from '../../theme/tokens';
-import { ButtonRow } from './ButtonRow';
 import { StatusCard } from './StatusCard';
 
 function LowDay({ day }: { day: DailyIntake }) {

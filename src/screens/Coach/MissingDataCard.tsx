@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { ButtonRow } from '../../components/base/ButtonRow';
 import {
   MIN_COMPLETE_DAY_COUNT,
   MIN_WEIGH_IN_COUNT,
@@ -7,7 +8,6 @@ import {
 } from '../../domain/expenditure';
 import { useOpenDiary } from '../../hooks/useOpenDiary';
 import { getText } from '../../localization/text';
-import { ButtonRow } from './ButtonRow';
 import { StatusCard } from './StatusCard';
 
 export function MissingDataCard({ estimate }: { estimate: ExpenditureEstimate }) {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { Button } from '../../components/base/Button';
 import { Card } from '../../components/base/Card';
 import type { IconName } from '../../components/base/Icon';
 import { IconTile } from '../../components/base/IconTile';
@@ -10,10 +11,11 @@ interface StatusCardProps {
   icon: IconName;
   title: string;
   message: string;
+  action?: { title: string; onPress: () => void };
   children?: ReactNode;
 }
 
-export function StatusCard({ icon, title, message, children }: StatusCardProps) {
+export function StatusCard({ icon, title, message, action, children }: StatusCardProps) {
   return (
     <Card>
       <Row gap="md" align="flex-start">
@@ -24,6 +26,7 @@ export function StatusCard({ icon, title, message, children }: StatusCardProps) 
         </Column>
       </Row>
       {children}
+      {action && <Button {...action} variant="secondary" isCompact />}
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { ButtonRow } from '../../components/base/ButtonRow';
 import { Card } from '../../components/base/Card';
 import { Column, Row } from '../../components/base/Stack';
 import { Caption, Heading } from '../../components/base/Text';
@@ -13,7 +14,6 @@ import { formatKcal } from '../../localization/formatNumbers';
 import { formatGoalPurpose } from '../../localization/formatWeights';
 import { getText } from '../../localization/text';
 import { acceptSuggestion, dismissSuggestion } from '../../services/coach/suggestions';
-import { ButtonRow } from './ButtonRow';
 import { FloorNotice } from './FloorNotice';
 
 interface SuggestionCardProps {

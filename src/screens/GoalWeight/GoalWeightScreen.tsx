@@ -8,6 +8,7 @@ import { Card } from '../../components/base/Card';
 import { LoadingState } from '../../components/feedback/LoadingState';
 import { showUndoToast } from '../../components/feedback/toasts';
 import { NumberField } from '../../components/form/FormField';
+import { SaveButton } from '../../components/form/SaveButton';
 import { createWeightSchema, formatInputWeight } from '../../components/form/weightSchema';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -45,16 +46,7 @@ function GoalWeightForm({ goalWeightKg }: { goalWeightKg: number | null }) {
   });
 
   return (
-    <Screen
-      header={<ScreenHeader title={title} />}
-      footer={
-        <Button
-          title={getText('common.save')}
-          onPress={saveAction.run}
-          isLoading={saveAction.isPending}
-        />
-      }
-    >
+    <Screen header={<ScreenHeader title={title} />} footer={<SaveButton action={saveAction} />}>
       <Card>
         <NumberField
           control={form.control}

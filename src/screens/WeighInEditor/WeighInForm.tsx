@@ -5,6 +5,7 @@ import { Caption } from '../../components/base/Text';
 import { Notice } from '../../components/feedback/Notice';
 import { DateButton } from '../../components/form/DateButton';
 import { NumberField } from '../../components/form/FormField';
+import { SaveButton } from '../../components/form/SaveButton';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import type { WeighIn } from '../../domain/records/weighIn';
@@ -31,16 +32,7 @@ export function WeighInForm({ weighIn, latestWeighIn }: WeighInFormProps) {
       : undefined;
 
   return (
-    <Screen
-      header={<ScreenHeader title={title} />}
-      footer={
-        <Button
-          title={getText('common.save')}
-          onPress={saveAction.run}
-          isLoading={saveAction.isPending}
-        />
-      }
-    >
+    <Screen header={<ScreenHeader title={title} />} footer={<SaveButton action={saveAction} />}>
       <Card>
         <NumberField
           control={form.control}

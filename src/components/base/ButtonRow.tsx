@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 
-import { Button } from '../../components/base/Button';
-import { Column, Row } from '../../components/base/Stack';
+import { Button } from './Button';
+import { Column, Row } from './Stack';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 /** Buttons of equal width, which stack when the text is large. */

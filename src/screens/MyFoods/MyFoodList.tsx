@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { makeStyles } from '@rneui/themed';
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Button } from '../../components/base/Button';
 import { ListCardItem } from '../../components/base/Card';
@@ -15,6 +14,7 @@ import { getText } from '../../localization/text';
 import { matchesQuery } from '../../services/foodSearch/matchesQuery';
 import { MyFoodRow } from './MyFoodRow';
 
+/** Uses FlatList: FlashList can throw when a filter shrinks its data (Shopify/flash-list#2291). */
 export function MyFoodList({ foods }: { foods: Food[] }) {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -37,7 +37,7 @@ export function MyFoodList({ foods }: { foods: Food[] }) {
           onChangeText={setSearchText}
         />
       </View>
-      <FlashList
+      <FlatList
         data={matches}
         keyExtractor={(food) => food.id}
         renderItem={({ item: food, index }) => (
@@ -62,8 +62,6 @@ export function MyFoodList({ foods }: { foods: Food[] }) {
           </EmptyState>
         }
         ListFooterComponent={matches.some(isOpenFoodFactsProduct) ? <OpenFoodFactsCredit /> : null}
-        // Anchoring to the first visible row would scroll new matches above it out of view.
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={LIST_CONTENT_STYLE}

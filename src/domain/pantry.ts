@@ -25,7 +25,7 @@ export interface StockedFood {
   pantryItem: PantryItem;
 }
 
-export function calculateServingsLeft({ packsInStock, servingsPerPack }: PantryItem): number {
+export function calculateServingsLeft({ packsInStock, servingsPerPack }: PantryValues): number {
   return packsInStock * servingsPerPack;
 }
 
@@ -40,19 +40,19 @@ export function derivePantryItemId(foodId: string): string {
 }
 
 /** An opened pack counts as one, unless only a rounding error is left of it. */
-export function countPacks({ packsInStock, servingsPerPack }: PantryItem): number {
+export function countPacks({ packsInStock, servingsPerPack }: PantryValues): number {
   const fullPackCount = Math.floor(packsInStock);
   const hasOpenPack = (packsInStock - fullPackCount) * servingsPerPack >= MIN_SERVINGS_LEFT;
   return fullPackCount + (hasOpenPack ? 1 : 0);
 }
 
 /** How full the remaining packs are together, from 0 to 1. */
-export function calculateStockFraction(pantryItem: PantryItem): number {
-  const packCount = countPacks(pantryItem);
-  return packCount === 0 ? 0 : Math.min(1, pantryItem.packsInStock / packCount);
+export function calculateStockFraction(stock: PantryValues): number {
+  const packCount = countPacks(stock);
+  return packCount === 0 ? 0 : Math.min(1, stock.packsInStock / packCount);
 }
 
-export function isLowStock({ packsInStock }: PantryItem): boolean {
+export function isLowStock({ packsInStock }: PantryValues): boolean {
   return packsInStock <= LOW_STOCK_PACKS;
 }
 

@@ -41,21 +41,22 @@ export async function savePantryItem(
   });
 }
 
-/** Adds `packDelta` to the stored stock, within its limits. Ignores an item that was deleted. */
+/** Adds `packDelta` to the stored stock, within its limits. Returns the change that was made. */
 export async function adjustStock(
   services: PantryServices,
   pantryItemId: string,
   packDelta: number,
-): Promise<void> {
+): Promise<number> {
   await requirePro(services);
-  await services.database.write(async (transaction) => {
+  return services.database.write(async (transaction) => {
     const pantryItem = await findRecord(transaction, 'pantryItem', pantryItemId);
-    if (!pantryItem) return;
+    if (!pantryItem) return 0;
     const packsInStock = Math.min(
       MAX_PACKS_IN_STOCK,
       Math.max(0, pantryItem.packsInStock + packDelta),
     );
     await saveRecords(transaction, 'pantryItem', [{ ...pantryItem, packsInStock }]);
+    return packsInStock - pantryItem.packsInStock;
   });
 }
 

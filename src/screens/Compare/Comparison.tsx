@@ -1,0 +1,79 @@
+import { useRef, type ReactNode } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import { IconButton } from '../../components/base/IconButton';
+import { showToast } from '../../components/feedback/toasts';
+import { OpenFoodFactsCredit } from '../../components/food/OpenFoodFactsCredit';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import type { ComparedFood } from '../../domain/comparison';
+import { isOpenFoodFactsProduct, type Food } from '../../domain/records/food';
+import { useFoodChooser } from '../../hooks/useFoodChooser';
+import { getText } from '../../localization/text';
+import { AlternativeList } from './AlternativeList';
+import { CompareLoading, CompareLocked } from './CompareStates';
+import { ComparisonCard } from './ComparisonCard';
+import { useAlternatives } from './useAlternatives';
+
+interface ComparisonProps {
+  subject: ComparedFood;
+  subjectLabel: string;
+  onChangeSubject?: () => void;
+  renderFooter: (alternative: Food | null) => ReactNode;
+}
+
+export function Comparison({ subject, renderFooter, ...cardProps }: ComparisonProps) {
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const alternatives = useAlternatives(subject);
+  const { localFoods, products, selectedFood } = alternatives;
+  const revealCard = () => scrollRef.current?.scrollTo({ y: 0 });
+
+  function selectFood(food: Food): void {
+    alternatives.chooseFood(food);
+    revealCard();
+  }
+
+  function addFood(food: Food): void {
+    if (food.id === subject.id) {
+      showToast(getText('compare.sameFood'));
+      return;
+    }
+    alternatives.addFood(food);
+    revealCard();
+  }
+
+  const { openScanner, openSearch } = useFoodChooser(getText('compare.pickAlternative'), addFood);
+  if (alternatives.isLocked) return <CompareLocked />;
+  if (alternatives.isLoading) return <CompareLoading />;
+
+  const scanButton = (
+    <IconButton
+      icon="barcode-outline"
+      label={getText('compare.scanAlternative')}
+      onPress={openScanner}
+    />
+  );
+  return (
+    <Screen
+      header={<ScreenHeader title={getText('compare.title')} actions={scanButton} />}
+      footer={renderFooter(selectedFood)}
+      scrollRef={scrollRef}
+    >
+      <ComparisonCard
+        {...cardProps}
+        subject={subject}
+        alternative={selectedFood}
+        onChangeAlternative={openSearch}
+      />
+      <AlternativeList
+        alternatives={alternatives}
+        subjectBasis={subject.basis}
+        onSelect={selectFood}
+        onSearch={openSearch}
+      />
+      {[subject, ...localFoods, ...products].some(isOpenFoodFactsProduct) && (
+        <OpenFoodFactsCredit />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ComparedFood } from '../../domain/comparison';
+import { areInterchangeable, isSameKindOverlap, isSpecificCategory } from '../../domain/similarity';
+import { loadGenericFoodTable } from '../foodSearch/genericFoods';
+import { matchGenericNames, sortMatches } from './matchNames';
+
+/** "Tuna chunks in spring water" overlaps little with "Tuna steak", but contains "Tuna". */
+const MIN_REFERENCE_COVERAGE = 55;
+
+/** European labels may not call these "milk", which is their name in the built-in table. */
+const PLANT_DRINK = /\b(almond|cashew|coconut|oat|rice|soya?)(?: based)? drinks?\b/i;
+
+export interface FoodGroup {
+  /** A category of the built-in table. */
+  category: string;
+  /** The text that placed the food in `category`: its name, or the name of its own category. */
+  kindName: string;
+}
+
+/** "en:greek-style-yogurts" gives "greek style yogurts". */
+function getCategoryName(category: string): string {
+  return category.replace(/^[a-z]{2}:/, '').replaceAll('-', ' ');
+}
+
+/**
+ * Takes the category of the built-in food that is closest in name and composition. A product's own
+ * category counts as a second name, because its name may be a brand or in another language.
+ */
+export function findFoodGroup(food: ComparedFood): FoodGroup | null {
+  const { name, category } = food;
+  const hasCategory = isSpecificCategory(category);
+  if (hasCategory && loadGenericFoodTable().categories.includes(category)) {
+    return { category, kindName: name };
+  }
+
+  const references = (hasCategory ? [getCategoryName(category), name] : [name])
+    .map((kindName) => kindName.replace(PLANT_DRINK, '$1 milk'))
+    .flatMap((kindName) => matchGenericNames(kindName).map((match) => ({ ...match, kindName })))
+    .filter(
+      ({ nameOverlap, coverage }) =>
+        isSameKindOverlap(nameOverlap) || coverage >= MIN_REFERENCE_COVERAGE,
+    );
+  const reference = sortMatches(food, references).find((match) =>
+    areInterchangeable(food, match.food, isSameKindOverlap(match.nameOverlap)),
+  );
+  return reference?.food.category
+    ? { category: reference.food.category, kindName: reference.kindName }
+    : null;
+}

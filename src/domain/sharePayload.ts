@@ -10,7 +10,7 @@ import {
 } from './sharePayloadData';
 
 const PAYLOAD_VERSION = 1;
-export const MAX_PAYLOAD_BYTES = 2048;
+const MAX_PAYLOAD_BYTES = 2048;
 
 export type SharedContent =
   { type: 'recipe'; recipe: SharedRecipe } | ({ type: 'pantry' } & SharedPantryItem);
@@ -18,9 +18,8 @@ export type SharedContent =
 export type EncodedPayload =
   { status: 'ok'; text: string; byteCount: number } | { status: 'tooLarge' | 'invalid' };
 
-export type PayloadProblem = 'foreign' | 'newer' | 'damaged';
-
-export type DecodedPayload = { status: 'ok'; content: SharedContent } | { status: PayloadProblem };
+export type DecodedPayload =
+  { status: 'ok'; content: SharedContent } | { status: 'foreign' | 'newer' | 'damaged' };
 
 /** Identifies one of our payloads that is cut off or otherwise not valid JSON. */
 const PAYLOAD_PREFIX_PATTERN = /^\{"version":\d+,"type":"(recipe|pantry)"/;

@@ -1,11 +1,11 @@
-import { EstimateBadge } from '../base/Badge';
-import { Column, Row } from '../base/Stack';
-import { Caption, Heading } from '../base/Text';
-import { FoodTile } from '../food/FoodTile';
 import type { SharedContent } from '../../domain/sharePayload';
 import { formatKcalPer100, formatServings, joinDetails } from '../../localization/formatAmounts';
 import { formatGrams } from '../../localization/formatNumbers';
 import { getText } from '../../localization/text';
+import { EstimateBadge } from '../base/Badge';
+import { Column, Row } from '../base/Stack';
+import { Caption, Heading } from '../base/Text';
+import { FoodTile } from '../food/FoodTile';
 
 export function getSharedName(content: SharedContent): string {
   return content.type === 'recipe' ? content.recipe.name : content.food.name;

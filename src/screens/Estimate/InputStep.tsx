@@ -18,7 +18,8 @@ import { PhotoInput } from './PhotoInput';
 import { ProblemNotice } from './ProblemNotice';
 import type { Estimate, InputMode } from './useEstimate';
 
-function Progress() {
+/** Cancel is not in the footer, where a double tap on Estimate would hit it. */
+function Progress({ onCancel }: { onCancel: () => void }) {
   const title = getText('estimate.progressTitle');
   return (
     <Column isFlexible align="center" justify="center" gap="md" aria-live="polite">
@@ -27,6 +28,7 @@ function Progress() {
       <Text color="textSecondary" align="center">
         {getText('estimate.progressMessage')}
       </Text>
+      <Button title={getText('common.cancel')} variant="secondary" onPress={onCancel} />
     </Column>
   );
 }
@@ -40,17 +42,8 @@ export function InputStep({ estimate }: { estimate: Estimate }) {
 
   if (estimate.isRequesting) {
     return (
-      <Screen
-        header={header}
-        footer={
-          <Button
-            title={getText('common.cancel')}
-            variant="secondary"
-            onPress={estimate.cancelRequest}
-          />
-        }
-      >
-        <Progress />
+      <Screen header={header}>
+        <Progress onCancel={estimate.cancelRequest} />
       </Screen>
     );
   }

@@ -1,7 +1,6 @@
-import { Button } from '../../components/base/Button';
-import { Row } from '../../components/base/Stack';
 import { Notice } from '../../components/feedback/Notice';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { FooterButtons } from '../../components/recipes/FooterButtons';
 import { RecipeFormScreen } from '../../components/recipes/RecipeFormScreen';
 import { useRecipeForm } from '../../components/recipes/useRecipeForm';
 import { useServices } from '../../context/ServicesContext';
@@ -57,15 +56,10 @@ export function ReviewStep({ navigation, route, draft, onChangeInput }: ReviewSt
       isEstimate={draft.isEstimate}
       header={<ScreenHeader title={getText('estimate.reviewTitle')} />}
       footer={
-        <Row gap="sm" align="stretch">
-          <Button
-            title={getText('estimate.changeInput')}
-            variant="secondary"
-            isFlexible
-            onPress={changeInputAction.run}
-          />
-          <Button title={getText('estimate.save')} isFlexible onPress={saveAction.run} />
-        </Row>
+        <FooterButtons
+          secondary={{ title: getText('estimate.changeInput'), onPress: changeInputAction.run }}
+          primary={{ title: getText('estimate.save'), onPress: saveAction.run }}
+        />
       }
       notice={<Notice icon="sparkles-outline" message={getText('estimate.reviewNotice')} />}
     />

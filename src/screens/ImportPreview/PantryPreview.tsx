@@ -1,4 +1,3 @@
-import { Button } from '../../components/base/Button';
 import { Card, ListCard } from '../../components/base/Card';
 import { ListRow } from '../../components/base/ListRow';
 import { LoadingState } from '../../components/feedback/LoadingState';
@@ -75,13 +74,10 @@ export function PantryPreview(props: ScreenProps<'ImportPreview'> & { item: Shar
   if (match.isInPantry) {
     return (
       <PreviewFrame
-        primaryButton={
-          <Button
-            title={getText('importPreview.openPantry')}
-            isFlexible
-            onPress={() => navigation.popTo('Pantry')}
-          />
-        }
+        primaryButton={{
+          title: getText('importPreview.openPantry'),
+          onPress: () => navigation.popTo('Pantry'),
+        }}
       >
         <Notice message={getText('importPreview.duplicatePantryItem')} />
         {details}
@@ -92,16 +88,13 @@ export function PantryPreview(props: ScreenProps<'ImportPreview'> & { item: Shar
   const saveTitle = getText('common.save');
   return (
     <PreviewFrame
-      primaryButton={
-        <Button
-          title={saveTitle}
-          accessibilityLabel={isPro ? saveTitle : getText('common.proFeature', { name: saveTitle })}
-          icon={isPro ? undefined : 'lock-closed'}
-          isFlexible
-          isLoading={saveAction.isPending}
-          onPress={saveAction.run}
-        />
-      }
+      primaryButton={{
+        title: saveTitle,
+        accessibilityLabel: isPro ? saveTitle : getText('common.proFeature', { name: saveTitle }),
+        icon: isPro ? undefined : 'lock-closed',
+        isLoading: saveAction.isPending,
+        onPress: saveAction.run,
+      }}
     >
       {!isPro && <Notice icon="lock-closed-outline" message={getText('importPreview.needsPro')} />}
       {match.savedFood && <Notice message={getText('importPreview.usesSavedFood')} />}

@@ -1,4 +1,3 @@
-import { Button } from '../../components/base/Button';
 import { Card, ListCard } from '../../components/base/Card';
 import { LoadingState } from '../../components/feedback/LoadingState';
 import { Notice } from '../../components/feedback/Notice';
@@ -44,14 +43,11 @@ export function RecipePreview(props: ScreenProps<'ImportPreview'> & { recipe: Sh
 
   return (
     <PreviewFrame
-      primaryButton={
-        <Button
-          title={getText(identicalRecipe ? 'importPreview.saveCopy' : 'common.save')}
-          isFlexible
-          isLoading={saveAction.isPending}
-          onPress={saveAction.run}
-        />
-      }
+      primaryButton={{
+        title: getText(identicalRecipe ? 'importPreview.saveCopy' : 'common.save'),
+        isLoading: saveAction.isPending,
+        onPress: saveAction.run,
+      }}
     >
       {identicalRecipe && (
         <Notice
@@ -62,7 +58,8 @@ export function RecipePreview(props: ScreenProps<'ImportPreview'> & { recipe: Sh
           }}
         />
       )}
-      <Card>
+      {/* Focusable, so that a hardware keyboard can scroll a page without controls. */}
+      <Card tabIndex={0}>
         <SharedItemHeading content={{ type: 'recipe', recipe }} />
       </Card>
       <NutrientsCard

@@ -1,9 +1,8 @@
-import { Button } from '../../components/base/Button';
 import { Card } from '../../components/base/Card';
 import { IconButton } from '../../components/base/IconButton';
-import { Row } from '../../components/base/Stack';
 import { NumberField } from '../../components/form/FormField';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { FooterButtons } from '../../components/recipes/FooterButtons';
 import { RecipeFormScreen } from '../../components/recipes/RecipeFormScreen';
 import { useRecipeForm } from '../../components/recipes/useRecipeForm';
 import { getText } from '../../localization/text';
@@ -61,21 +60,18 @@ export function RecipeEditorForm(props: ScreenProps<'RecipeEditor'> & { draft: R
         />
       }
       footer={
-        <Row gap="sm" align="stretch">
-          <Button
-            title={getText('recipeEditor.logServing')}
-            variant="secondary"
-            isFlexible
-            isLoading={logAction.isPending}
-            onPress={logAction.run}
-          />
-          <Button
-            title={getText('common.save')}
-            isFlexible
-            isLoading={saveAction.isPending}
-            onPress={saveAction.run}
-          />
-        </Row>
+        <FooterButtons
+          secondary={{
+            title: getText('recipeEditor.logServing'),
+            isLoading: logAction.isPending,
+            onPress: logAction.run,
+          }}
+          primary={{
+            title: getText('common.save'),
+            isLoading: saveAction.isPending,
+            onPress: saveAction.run,
+          }}
+        />
       }
     >
       <Card>

@@ -8,8 +8,7 @@ import { calculatePerServing } from '../../domain/recipes';
 import type { Recipe } from '../../domain/records/recipe';
 import { runAction } from '../../hooks/useAction';
 import { useDeleteRecipe } from '../../hooks/useDeleteRecipe';
-import { formatServings, joinDetails } from '../../localization/formatAmounts';
-import { formatKcal } from '../../localization/formatNumbers';
+import { formatKcal, formatNumber } from '../../localization/formatNumbers';
 import { getText } from '../../localization/text';
 
 export function RecipeRow({ recipe }: { recipe: Recipe }) {
@@ -23,10 +22,10 @@ export function RecipeRow({ recipe }: { recipe: Recipe }) {
           {...deleteActionProps}
           name={recipe.name}
           badge={recipe.isEstimate && <EstimateBadge />}
-          details={joinDetails(
-            getText('recipes.perServing', { kcal: formatKcal(kcal) }),
-            formatServings(recipe.servings, 2),
-          )}
+          details={getText('recipes.perServing', {
+            kcal: formatKcal(kcal),
+            servings: formatNumber(recipe.servings, 2),
+          })}
           trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
           onPress={() => navigation.navigate('RecipeEditor', { recipeId: recipe.id })}
         />

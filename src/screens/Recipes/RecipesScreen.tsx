@@ -5,6 +5,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 
 import { Button } from '../../components/base/Button';
 import { ListCardItem } from '../../components/base/Card';
+import { IconButton } from '../../components/base/IconButton';
 import { Column } from '../../components/base/Stack';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { LoadingState } from '../../components/feedback/LoadingState';
@@ -13,10 +14,13 @@ import { LIST_CONTENT_STYLE, Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/ScreenHeader';
 import { listRecipes } from '../../db/repositories/recipes';
 import { recipes as recipesTable } from '../../db/schema/records';
+import type { Food } from '../../domain/records/food';
 import type { Recipe } from '../../domain/records/recipe';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { getText } from '../../localization/text';
+import { createScreenCallback } from '../../navigation/screenCallback';
 import { matchesQuery } from '../../services/foodSearch/matchesQuery';
+import { openQuantitySheet } from '../../stores/addFoodStore';
 import { FoodLinks } from './FoodLinks';
 import { RecipeRow } from './RecipeRow';
 
@@ -73,9 +77,21 @@ export function RecipesScreen() {
   });
   const hasRecipes = recipes !== undefined && recipes.length > 0;
 
+  function openScanner(): void {
+    const onFood = createScreenCallback((food: Food) => openQuantitySheet({ kind: 'food', food }));
+    navigation.navigate('Scanner', { onFood });
+  }
+
   return (
     <Screen
-      header={<TabHeader title={getText('tabs.recipes')} />}
+      header={
+        <TabHeader
+          title={getText('tabs.recipes')}
+          actions={
+            <IconButton icon="scan-outline" label={getText('recipes.scan')} onPress={openScanner} />
+          }
+        />
+      }
       footer={
         <Button
           title={getText('recipes.new')}

@@ -7,7 +7,7 @@ import { callApi, type ApiServices } from '../api/callApi';
 import { requirePro } from '../billing/entitlement';
 import type { Services } from '../services';
 
-export const ESTIMATE_TIMEOUT_MS = 30_000;
+const ESTIMATE_TIMEOUT_MS = 30_000;
 export const MAX_PHOTO_SIDE_PX = 1024;
 
 export type EstimateInput = { text: string } | { imageBase64: string };

@@ -40,5 +40,5 @@ test('180.2 lb is still 180.2 lb after a unit switch and a restart', async ({ pa
   await openTab(page, 'Weight');
   await pressButton(page, /180\.2\slb/);
 
-  await expect(page.getByLabel('Weight', { exact: true })).toHaveValue('180.2');
+  await expect(page.getByRole('textbox', { name: 'Weight' })).toHaveValue('180.2');
 });

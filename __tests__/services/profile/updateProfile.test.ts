@@ -1,20 +1,14 @@
-import { updateProfile, type ProfileAnswers } from '../../../src/services/profile/updateProfile';
+import { profileSchema } from '../../../src/domain/records/profile';
+import { updateProfile } from '../../../src/services/profile/updateProfile';
 import { buildProfile } from '../../support/builders';
 import { createTestServices } from '../../support/createTestServices';
 import { listStoredRecords, storeRecords } from '../../support/storedRecords';
 
-const ANSWERS: ProfileAnswers = {
-  sex: 'male',
-  birthYear: 1990,
-  heightCm: 180,
-  activity: 1.375,
-  goal: 'lose',
-  goalRatePctPerWeek: 0.5,
-};
+const ANSWERS = profileSchema.omit({ id: true, goalWeightKg: true }).parse(buildProfile());
 
 async function createServicesWithProfile() {
   const services = await createTestServices();
-  await storeRecords(services, 'profile', [buildProfile({ ...ANSWERS, goalWeightKg: 75 })]);
+  await storeRecords(services, 'profile', [buildProfile({ goalWeightKg: 75 })]);
   return services;
 }
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { makeStyles } from '@rneui/themed';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '../../components/base/Button';
 import { Column, Row } from '../../components/base/Stack';
@@ -15,10 +16,14 @@ const HIGHLIGHTS = [
   { name: 'private', icon: 'phone-portrait-outline' },
 ] as const;
 
+/** In a shorter window the buttons would cover the highlights. */
+const MIN_HEIGHT_FOR_HIGHLIGHTS = 740;
+
 export function WelcomeStep({ onStart }: { onStart: () => void }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { apiUrl } = useServices();
+  const hasHighlights = useWindowDimensions().height >= MIN_HEIGHT_FOR_HIGHLIGHTS;
   const footer = (
     <>
       <Button title={getText('onboarding.start')} onPress={onStart} />
@@ -50,13 +55,15 @@ export function WelcomeStep({ onStart }: { onStart: () => void }) {
     <Screen header={null} footer={footer}>
       <Column justify="center" gap="xl" style={styles.content}>
         <AppIdentity caption={getText('onboarding.tagline')} />
-        <FeatureList
-          features={HIGHLIGHTS.map(({ name, icon }) => ({
-            icon,
-            title: getText(`onboarding.highlights.${name}.title`),
-            subtitle: getText(`onboarding.highlights.${name}.subtitle`),
-          }))}
-        />
+        {hasHighlights && (
+          <FeatureList
+            features={HIGHLIGHTS.map(({ name, icon }) => ({
+              icon,
+              title: getText(`onboarding.highlights.${name}.title`),
+              subtitle: getText(`onboarding.highlights.${name}.subtitle`),
+            }))}
+          />
+        )}
       </Column>
     </Screen>
   );

@@ -37,7 +37,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
     case 'preview':
       return progress === null ? (
         <PreviewStep
-          key={step.opened.fileName}
+          key={step.previewId}
           header={header}
           opened={step.opened}
           pickAction={pickAction}

@@ -35,7 +35,9 @@ export function PreviewStep({ header, opened, pickAction, onImport }: PreviewSte
 
   return (
     <Screen header={header} footer={footer} hasOwnScroll>
+      {/* FlashList 2.0 can crash when its data shrinks, so each plan mounts its own list. */}
       <FlashList
+        key={policy}
         data={plan.skippedRows}
         contentContainerStyle={LIST_CONTENT_STYLE}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { showToast } from '../../components/feedback/toasts';
 import { useServices } from '../../context/ServicesContext';
+import { createId } from '../../domain/ids';
 import { useAction } from '../../hooks/useAction';
 import { getText } from '../../localization/text';
 import { applyImport, undoImport, type ImportSummary } from '../../services/import/applyImport';
@@ -25,7 +26,7 @@ type ImportStep =
   | { kind: 'start' }
   | { kind: 'failed'; message: string }
   | { kind: 'question'; question: ImportQuestion; file: TextFile; options: ImportOptions }
-  | { kind: 'preview'; opened: OpenedFile }
+  | { kind: 'preview'; previewId: string; opened: OpenedFile }
   | { kind: 'done'; summary: ImportSummary };
 
 export function useImport() {
@@ -45,7 +46,7 @@ export function useImport() {
       const { source, ignoredColumns, hasDamagedNames } = result;
       const prepared = await prepareImport(services, result, getTotalName);
       const opened = { fileName: file.name, source, ignoredColumns, hasDamagedNames, prepared };
-      setStep({ kind: 'preview', opened });
+      setStep({ kind: 'preview', previewId: createId(), opened });
     }
   }
 

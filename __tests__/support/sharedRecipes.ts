@@ -1,5 +1,5 @@
 import { createIngredient } from '../../src/domain/recipes';
-import { buildRecipe } from './builders';
+import { buildIngredient, buildRecipe } from './builders';
 
 const ACCENTED_NAMES = [
   'Crème fraîche épaisse',
@@ -39,4 +39,10 @@ export function buildAccentedRecipe() {
       }),
     ),
   });
+}
+
+/** Its payload has 2,015 of the 2,048 bytes that are allowed. */
+export function buildRecipeNearSizeLimit() {
+  const name = 'Red lentils, '.repeat(15).trim();
+  return buildRecipe({ ingredients: Array(9).fill(buildIngredient({ name })) });
 }

@@ -15,8 +15,7 @@ const MAX_PAYLOAD_BYTES = 2048;
 export type SharedContent =
   { type: 'recipe'; recipe: SharedRecipe } | ({ type: 'pantry' } & SharedPantryItem);
 
-export type EncodedPayload =
-  { status: 'ok'; text: string; byteCount: number } | { status: 'tooLarge' | 'invalid' };
+export type EncodedPayload = { status: 'ok'; text: string } | { status: 'tooLarge' | 'invalid' };
 
 export type DecodedPayload =
   { status: 'ok'; content: SharedContent } | { status: 'foreign' | 'newer' | 'damaged' };
@@ -79,8 +78,7 @@ export function encodeSharePayload(content: SharedContent): EncodedPayload {
   const data =
     content.type === 'recipe' ? encodeRecipeData(content.recipe) : encodePantryData(content);
   const text = JSON.stringify({ version: PAYLOAD_VERSION, type: content.type, data });
-  const byteCount = countUtf8Bytes(text);
-  if (byteCount > MAX_PAYLOAD_BYTES) return { status: 'tooLarge' };
+  if (countUtf8Bytes(text) > MAX_PAYLOAD_BYTES) return { status: 'tooLarge' };
   if (decodeSharePayload(text).status !== 'ok') return { status: 'invalid' };
-  return { status: 'ok', text, byteCount };
+  return { status: 'ok', text };
 }

@@ -1,8 +1,8 @@
-import { Card, ListCard } from '../../components/base/Card';
-import { ListRow } from '../../components/base/ListRow';
+import { Card } from '../../components/base/Card';
 import { LoadingState } from '../../components/feedback/LoadingState';
 import { Notice } from '../../components/feedback/Notice';
 import { showToast } from '../../components/feedback/toasts';
+import { PackFacts } from '../../components/pantry/PackFacts';
 import { NutrientsCard } from '../../components/recipes/NutrientsCard';
 import { SharedItemHeading } from '../../components/recipes/SharedItemHeading';
 import { useServices } from '../../context/ServicesContext';
@@ -11,7 +11,6 @@ import type { SharedPantryItem } from '../../domain/sharePayloadData';
 import { useAction } from '../../hooks/useAction';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useIsPro } from '../../hooks/usePro';
-import { appendUnit, formatNumber } from '../../localization/formatNumbers';
 import { getText } from '../../localization/text';
 import type { ScreenProps } from '../../navigation/routes';
 import { findPantryMatch, importPantryItem } from '../../services/share/importPantryItem';
@@ -27,20 +26,7 @@ function PantryDetails({ food, pantryItem }: SharedPantryItem) {
         title={getText('importPreview.per100', { unit: getText(`units.${food.basis}`) })}
         nutrients={createIngredient(food.name, 100, food)}
       />
-      <ListCard>
-        <ListRow
-          title={getText('importPreview.packSize')}
-          trailing={appendUnit(formatNumber(pantryItem.packSize, 1), pantryItem.sizeUnit)}
-        />
-        <ListRow
-          title={getText('importPreview.servingsPerPack')}
-          trailing={formatNumber(pantryItem.servingsPerPack, 2)}
-        />
-        <ListRow
-          title={getText('importPreview.packsInStock')}
-          trailing={formatNumber(pantryItem.packsInStock, 2)}
-        />
-      </ListCard>
+      <PackFacts values={pantryItem} />
     </>
   );
 }

@@ -7,12 +7,13 @@ import { Icon, type IconName } from '../../components/base/Icon';
 import { Row } from '../../components/base/Stack';
 import { Text } from '../../components/base/Text';
 import { Touchable } from '../../components/base/Touchable';
+import { useServices } from '../../context/ServicesContext';
 import { listStockedFoods } from '../../db/repositories/pantryItems';
-import { foods, pantryItems } from '../../db/schema/records';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { runAction } from '../../hooks/useAction';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsPro, useRunWithPro } from '../../hooks/usePro';
 import { getText } from '../../localization/text';
+import { requirePro } from '../../services/billing/entitlement';
 
 interface LinkCardProps {
   title: string;
@@ -44,12 +45,13 @@ export function FoodLinks() {
   const navigation = useNavigation();
   const isPro = useIsPro();
   const runWithPro = useRunWithPro();
-  const hasPantryItems = useDatabaseQuery({
-    key: ['hasPantryItems'],
-    tables: [pantryItems, foods],
-    read: async (connection) => (await listStockedFoods(connection)).length > 0,
-  });
-  const openPantry = () => navigation.navigate('Pantry');
+  const services = useServices();
+
+  async function openPantry(): Promise<void> {
+    // After Pro lapses, existing items stay readable.
+    if ((await services.database.read(listStockedFoods)).length === 0) await requirePro(services);
+    navigation.navigate('Pantry');
+  }
 
   return (
     <Row wraps gap="sm" align="stretch">
@@ -62,8 +64,7 @@ export function FoodLinks() {
         title={getText('recipes.pantry')}
         icon="file-tray-stacked-outline"
         isLocked={!isPro}
-        // After Pro lapses, existing items stay readable.
-        onPress={hasPantryItems ? openPantry : () => runWithPro(openPantry)}
+        onPress={() => void runAction(openPantry)}
       />
       <LinkCard
         title={getText('recipes.compare')}

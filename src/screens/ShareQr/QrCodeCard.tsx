@@ -1,4 +1,6 @@
 import { makeStyles } from '@rneui/themed';
+import { create as createQrCode } from 'qrcode';
+import { useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
@@ -7,23 +9,27 @@ import { radii, spacing } from '../../theme/tokens';
 
 /** ISO/IEC 18004 requires this margin around a code. */
 const QUIET_ZONE_MODULES = 4;
-const BITS_PER_BYTE = 8;
+/** A screen is never scratched or torn, and less redundancy gives larger modules. */
+const ERROR_CORRECTION_LEVEL = 'L';
 /** Keeps the whole code in view on a wide or short screen. */
 const MAX_HEIGHT_FRACTION = 0.6;
 
-interface QrCodeCardProps {
-  text: string;
-  byteCount: number;
-  label: string;
+function countModulesPerSide(text: string): number {
+  // The mask does not affect the size, and a fixed one skips the search for the best.
+  const options = { errorCorrectionLevel: ERROR_CORRECTION_LEVEL, maskPattern: 0 } as const;
+  return createQrCode(text, options).modules.size;
 }
 
-export function QrCodeCard({ text, byteCount, label }: QrCodeCardProps) {
+export function QrCodeCard({ text, label }: { text: string; label: string }) {
   const styles = useStyles();
-  const { width, height } = useWindowDimensions();
-  const cardSize = Math.min(width - 2 * spacing.lg, height * MAX_HEIGHT_FRACTION);
-  // A module holds at most one bit, so this underestimates the count and overestimates the margin.
-  const modulesPerSide = Math.sqrt(byteCount * BITS_PER_BYTE);
-  const codeSize = (cardSize * modulesPerSide) / (modulesPerSide + 2 * QUIET_ZONE_MODULES);
+  const { width, height, scale } = useWindowDimensions();
+  const moduleCount = useMemo(() => countModulesPerSide(text), [text]);
+  const paddedModuleCount = moduleCount + 2 * QUIET_ZONE_MODULES;
+  const maxSize = Math.min(width, height * MAX_HEIGHT_FRACTION);
+  // Whole pixels give every module the same width, which a decoder needs in a dense code.
+  const moduleSize = Math.floor((maxSize * scale) / paddedModuleCount) / scale;
+  // The card extends into the screen's gutters only when the code needs them.
+  const cardSize = Math.max(maxSize - 2 * spacing.lg, paddedModuleCount * moduleSize);
 
   return (
     <View
@@ -34,9 +40,8 @@ export function QrCodeCard({ text, byteCount, label }: QrCodeCardProps) {
     >
       <QRCode
         value={text}
-        size={Math.floor(codeSize)}
-        // A screen is never scratched or torn, and less redundancy gives larger modules.
-        ecl="L"
+        size={moduleCount * moduleSize}
+        ecl={ERROR_CORRECTION_LEVEL}
         color={fixedColors.qrForeground}
         backgroundColor={fixedColors.qrBackground}
       />

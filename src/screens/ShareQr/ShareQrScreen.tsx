@@ -30,7 +30,6 @@ export function ShareQrScreen({ navigation, route }: ScreenProps<'ShareQr'>) {
         <>
           <QrCodeCard
             text={payload.text}
-            byteCount={payload.byteCount}
             label={getText('shareQr.codeLabel', { name: getSharedName(content) })}
           />
           <Card>

@@ -29,6 +29,7 @@ interface Day {
 }
 
 const TICK_COUNT = 4;
+const MAX_TICK_COUNT = 6;
 /** Rounding the domain in finer steps than the ticks keeps the data filling the chart. */
 const DOMAIN_STEP_COUNT = 10;
 const MAX_DAY_LABEL_COUNT = 4;
@@ -38,23 +39,27 @@ const EDGE_SHARE = 0.03;
 const MIN_DAYS_FOR_MONTH_LABELS = 60;
 const MIN_LABELLED_MONTH_DAYS = 10;
 
+/** Keeps at most `maxCount` evenly spaced items, including the last. */
+function sampleEvenly<Item>(items: Item[], maxCount: number): Item[] {
+  const step = Math.ceil(items.length / maxCount);
+  return items.filter((_, index) => (items.length - 1 - index) % step === 0);
+}
+
 /** Spans at least `minSpan`, so that noise does not fill the chart. `values` must not be empty. */
-export function createValueAxis(values: readonly number[], minSpan: number): ValueAxis {
+export function createValueAxis(
+  values: readonly number[],
+  minSpan: number,
+  maxTickCount = MAX_TICK_COUNT,
+): ValueAxis {
   const [min, max] = [Math.min(...values), Math.max(...values)];
   const padding = Math.max(0, minSpan - (max - min)) / 2;
   const scale = scaleLinear([min - padding, max + padding], [0, 1]).nice(DOMAIN_STEP_COUNT);
-  const tickValues = scale.ticks(TICK_COUNT);
+  const tickValues = sampleEvenly(scale.ticks(TICK_COUNT), maxTickCount);
   const fractionDigits = tickValues.every(Number.isInteger) ? 0 : 1;
   return {
     domain: [scale.invert(0), scale.invert(1)],
     ticks: tickValues.map((value) => ({ value, label: formatFixed(value, fractionDigits) })),
   };
-}
-
-/** Keeps at most `maxCount` evenly spaced items, including the last. */
-function sampleEvenly<Item>(items: Item[], maxCount: number): Item[] {
-  const step = Math.ceil(items.length / maxCount);
-  return items.filter((_, index) => (items.length - 1 - index) % step === 0);
 }
 
 /** The middle of the visible days of each month that has enough of them. */

@@ -16,6 +16,7 @@ import { useColors } from '../../theme/useColors';
 export const CHART_HEIGHT = 136;
 
 const MIN_AXIS_SPAN_KCAL = 400;
+const MAX_TICK_COUNT = 4;
 const ISOLATED_RANGE_WIDTH = 12;
 
 type Week = ConfidentEstimate & { index: number };
@@ -93,6 +94,7 @@ export function ExpenditureChart({ history }: { history: readonly ExpenditureEst
       valueAxis={createValueAxis(
         weeks.flatMap((week) => [week.lowerKcal, week.upperKcal]),
         MIN_AXIS_SPAN_KCAL,
+        MAX_TICK_COUNT,
       )}
       indexLabels={[
         { index: 0, label: getText('coach.history.first', { count: weekCount }), align: 'start' },

@@ -30,7 +30,10 @@ export function Screen({ header, footer, hasOwnScroll, scrollRef, children }: Sc
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const [footerHeight, setFooterHeight] = useState(0);
   // The tab bar already covers the bottom inset.
-  const paddingBottom = tabBarHeight === undefined ? insets.bottom : 0;
+  const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
+  // Without a footer the content scrolls under the home indicator, and ends above it.
+  const contentInset = footer || hasOwnScroll ? 0 : bottomInset;
+  const paddingBottom = bottomInset - contentInset;
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>
@@ -43,7 +46,7 @@ export function Screen({ header, footer, hasOwnScroll, scrollRef, children }: Sc
           bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
           keyboardShouldPersistTaps="handled"
           style={styles.body}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, { paddingBottom: spacing.lg + contentInset }]}
         >
           {children}
         </KeyboardAwareScrollView>

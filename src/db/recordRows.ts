@@ -20,13 +20,15 @@ export const RECORD_TABLES = {
   diaryEntry: tables.diaryEntries,
 } satisfies { [Type in RecordType]: { $inferSelect: RecordOf<Type> } };
 
+type RecordTable = (typeof RECORD_TABLES)[RecordType];
+
 /** Omits ids that have no live record. The order of the result is unspecified. */
 export async function findRecords<Type extends RecordType>(
   connection: Connection,
   type: Type,
   ids: readonly string[],
 ): Promise<RecordOf<Type>[]> {
-  const table = RECORD_TABLES[type as RecordType];
+  const table: RecordTable = RECORD_TABLES[type];
   const records = [];
   for (const chunk of splitIntoChunks(ids, ROWS_PER_STATEMENT)) {
     records.push(...(await connection.select().from(table).where(inArray(table.id, chunk))));
@@ -49,7 +51,7 @@ export async function upsertRows<Type extends RecordType>(
   type: Type,
   records: readonly RecordOf<Type>[],
 ): Promise<void> {
-  const table = RECORD_TABLES[type as RecordType];
+  const table: RecordTable = RECORD_TABLES[type];
   const updatedColumns = Object.fromEntries(
     Object.keys(getTableColumns(table))
       .filter((key) => key !== 'id')

@@ -21,14 +21,12 @@ import type { Alternatives } from './useAlternatives';
 interface AlternativeListProps {
   alternatives: Alternatives;
   subjectBasis: Basis;
-  onSelect: (food: Food) => void;
   onSearch: () => void;
 }
 
 /** The unit is stated only where it differs from that of the compared food. */
 function formatDetails(food: Food, subjectBasis: Basis): string {
   return joinDetails(
-    food.brand,
     food.basis === subjectBasis ? formatKcal(food.kcal100) : formatKcalPer100(food),
     getText('compare.protein', { grams: formatGrams(food.protein100, 1) }),
   );
@@ -69,7 +67,7 @@ function SearchStatus({ alternatives }: { alternatives: Alternatives }) {
 
 export function AlternativeList(props: AlternativeListProps) {
   const styles = useStyles();
-  const { localFoods, products, selectedFood } = props.alternatives;
+  const { localFoods, products, selectedFood, chooseFood } = props.alternatives;
   const hasFoods = localFoods.length + products.length > 0;
 
   function renderRow(food: Food) {
@@ -80,6 +78,7 @@ export function AlternativeList(props: AlternativeListProps) {
         role="radio"
         aria-checked={isSelected}
         name={food.name}
+        badge={food.brand ? <Caption numberOfLines={1}>{food.brand}</Caption> : null}
         details={formatDetails(food, props.subjectBasis)}
         trailing={
           <Row gap="sm">
@@ -89,7 +88,7 @@ export function AlternativeList(props: AlternativeListProps) {
             <RadioIcon isSelected={isSelected} />
           </Row>
         }
-        onPress={() => props.onSelect(food)}
+        onPress={() => chooseFood(food)}
       />
     );
   }

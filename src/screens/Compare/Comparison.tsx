@@ -1,4 +1,5 @@
-import { useRef, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, type ReactNode } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { IconButton } from '../../components/base/IconButton';
@@ -26,20 +27,18 @@ export function Comparison({ subject, renderFooter, ...cardProps }: ComparisonPr
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const alternatives = useAlternatives(subject);
   const { localFoods, products, selectedFood } = alternatives;
-  const revealCard = () => scrollRef.current?.scrollTo({ y: 0 });
+  const selectedId = selectedFood?.id;
 
-  function selectFood(food: Food): void {
-    alternatives.chooseFood(food);
-    revealCard();
-  }
+  // The card shows the selection. A screen that is covered by the scanner cannot scroll yet.
+  useFocusEffect(
+    useCallback(() => {
+      if (selectedId) scrollRef.current?.scrollTo({ y: 0 });
+    }, [selectedId]),
+  );
 
   function addFood(food: Food): void {
-    if (food.id === subject.id) {
-      showToast(getText('compare.sameFood'));
-      return;
-    }
-    alternatives.addFood(food);
-    revealCard();
+    if (food.id === subject.id) showToast(getText('compare.sameFood'));
+    else alternatives.addFood(food);
   }
 
   const { openScanner, openSearch } = useFoodChooser(getText('compare.pickAlternative'), addFood);
@@ -68,7 +67,6 @@ export function Comparison({ subject, renderFooter, ...cardProps }: ComparisonPr
       <AlternativeList
         alternatives={alternatives}
         subjectBasis={subject.basis}
-        onSelect={selectFood}
         onSearch={openSearch}
       />
       {[subject, ...localFoods, ...products].some(isOpenFoodFactsProduct) && (

@@ -16,6 +16,8 @@ import type { Services } from '../services';
 import { findFoodGroup } from './foodGroup';
 import { matchNames, sortMatches } from './matchNames';
 
+/** Of this many most similar hits, those with the most protein per 100 kcal are listed. */
+const MAX_CANDIDATE_COUNT = 20;
 const MAX_PRODUCT_COUNT = 8;
 
 export type SimilarProductsResult = { status: 'ok'; foods: Food[] } | FailedResult;
@@ -26,10 +28,11 @@ function selectProducts(subject: ComparedFood, category: string, hits: Product[]
     .map(convertProduct)
     .flatMap((lookup) => (lookup.status === 'found' ? lookup.food : []))
     .filter((food) => !isSameFood(subject, food) && areInterchangeable(subject, food, true));
-  return sortMatches(subject, matchNames(subject.name, foods))
+  const candidates = sortMatches(subject, matchNames(subject.name, foods))
     .filter(({ nameOverlap }) => isSpecificCategory(category) || isSameKindOverlap(nameOverlap))
-    .slice(0, MAX_PRODUCT_COUNT)
+    .slice(0, MAX_CANDIDATE_COUNT)
     .map(({ food }) => food);
+  return sortByProteinDensity(candidates).slice(0, MAX_PRODUCT_COUNT);
 }
 
 /** A saved food wins over the product, as it does after a scan. */

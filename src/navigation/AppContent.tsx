@@ -7,14 +7,13 @@ import { DatePickerHost } from '../components/feedback/DatePickerHost';
 import { DialogHost } from '../components/feedback/DialogHost';
 import { ToastHost } from '../components/feedback/ToastHost';
 import { useDayRollover } from '../hooks/useDayRollover';
-import { useEntitlementRefresh } from '../hooks/useEntitlementRefresh';
 import { useIsOnboarded } from '../hooks/useIsOnboarded';
 import { useLocalValue } from '../hooks/useLocalValue';
 import { CACHED_ENTITLEMENT } from '../services/billing/entitlement';
 import { SETTINGS } from '../services/settings/settings';
 import { useDialogStore } from '../stores/dialogStore';
 import { AppThemeProvider } from '../theme/AppThemeProvider';
-import { AREAS } from './areas/areas';
+import { BackgroundTasks } from './BackgroundTasks';
 import { RootNavigator } from './RootNavigator';
 
 /** Mounts the screens once the values that all of them depend on have loaded. */
@@ -27,7 +26,6 @@ export function AppContent({ children }: { children?: ReactNode }) {
   const isLoaded = settings !== undefined && entitlement !== undefined && isOnboarded !== undefined;
 
   useDayRollover();
-  useEntitlementRefresh();
   useEffect(() => {
     if (isLoaded) void hideSplashScreen();
   }, [isLoaded]);
@@ -38,7 +36,7 @@ export function AppContent({ children }: { children?: ReactNode }) {
       <View style={styles.screens} aria-hidden={isDialogOpen}>
         <RootNavigator isOnboarded={isOnboarded} />
       </View>
-      {AREAS.map(({ BackgroundTask }, index) => BackgroundTask && <BackgroundTask key={index} />)}
+      <BackgroundTasks />
       <ToastHost />
       <DialogHost />
       <DatePickerHost />

@@ -4,11 +4,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components/base/Icon';
 import { ScreenErrorBoundary } from '../components/feedback/ScreenErrorBoundary';
+import { useHasCoachBadge } from '../hooks/useCoach';
 import { getText, type TextKey } from '../localization/text';
+import { CoachScreen } from '../screens/Coach/CoachScreen';
+import { RecipesScreen } from '../screens/Recipes/RecipesScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { TodayScreen } from '../screens/Today/TodayScreen';
+import { WeightScreen } from '../screens/Weight/WeightScreen';
 import { typography } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
-import { AREAS } from './areas/areas';
-import { coachArea } from './areas/coach.screens';
 import type { TabParams } from './routes';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -22,8 +26,6 @@ const TABS: Record<keyof TabParams, { label: TextKey; icon: IconName; focusedIco
   Coach: { label: 'tabs.coach', icon: 'compass-outline', focusedIcon: 'compass' },
   Settings: { label: 'tabs.settings', icon: 'settings-outline', focusedIcon: 'settings' },
 };
-
-const useHasCoachBadge = coachArea.useHasCoachBadge ?? (() => false);
 
 export function TabNavigator() {
   const styles = useStyles();
@@ -65,10 +67,11 @@ export function TabNavigator() {
         };
       }}
     >
-      {(Object.keys(TABS) as (keyof TabParams)[]).map((name) => {
-        const component = AREAS.find((area) => area.tabs?.[name])?.tabs?.[name];
-        return component && <Tab.Screen key={name} name={name} component={component} />;
-      })}
+      <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Recipes" component={RecipesScreen} />
+      <Tab.Screen name="Weight" component={WeightScreen} />
+      <Tab.Screen name="Coach" component={CoachScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

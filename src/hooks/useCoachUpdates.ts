@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 
-import { useServices } from '../../context/ServicesContext';
-import { useCoachOverview } from '../../hooks/useCoach';
-import { updateCoach } from '../../services/coach/suggestions';
+import { useServices } from '../context/ServicesContext';
+import { useCoachOverview } from './useCoach';
+import { updateCoach } from '../services/coach/suggestions';
 
 /** Stores the week's window and suggestion when they change, whichever screen is open. */
-export function CoachUpdater(): null {
+export function useCoachUpdates(): void {
   const services = useServices();
   const overview = useCoachOverview();
 
@@ -14,6 +14,4 @@ export function CoachUpdater(): null {
     // Screens show the derived state, so a failed write loses nothing; the next change retries it.
     updateCoach(services).catch(() => undefined);
   }, [overview, services]);
-
-  return null;
 }

@@ -1,3 +1,0 @@
-export type AccountParams = {
-  Account: undefined;
-};

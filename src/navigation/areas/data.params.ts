@@ -1,5 +1,0 @@
-export type DataParams = {
-  YourData: undefined;
-  Restore: undefined;
-  Import: undefined;
-};

@@ -1,6 +1,0 @@
-import { useBackgroundSync } from '../../hooks/useBackgroundSync';
-
-export function BackgroundSync() {
-  useBackgroundSync();
-  return null;
-}

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
+import { FlatList } from 'react-native';
 
 import { ListCardItem } from '../../components/base/Card';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -24,7 +24,7 @@ export function WeighInHistoryScreen() {
   return (
     <Screen header={<ScreenHeader title={getText('weight.history')} />} hasOwnScroll>
       {history ? (
-        <FlashList
+        <FlatList
           data={history}
           keyExtractor={(weighIn) => weighIn.date}
           renderItem={({ item, index }) => (

@@ -14,6 +14,7 @@ import { AppContent } from './src/navigation/AppContent';
 import type { Services } from './src/services/services';
 import { AppThemeProvider } from './src/theme/AppThemeProvider';
 import { fontSources } from './src/theme/fonts';
+import { NativeAppearance } from './src/theme/NativeAppearance';
 
 void preventAutoHideAsync();
 
@@ -44,6 +45,7 @@ function Startup({ services, children }: AppProps) {
   return (
     <ServicesContext value={services}>
       <QueryProvider>
+        <NativeAppearance />
         <AppContent>{children}</AppContent>
       </QueryProvider>
     </ServicesContext>

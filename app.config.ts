@@ -33,7 +33,8 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     plugins: [
       '@react-native-community/datetimepicker',
       '@react-native-vector-icons/ionicons',
-      'expo-localization',
+      // The text is English, so a right-to-left system language must not mirror the layout.
+      ['expo-localization', { supportsRTL: false }],
       'expo-sqlite',
       ['expo-secure-store', { faceIDPermission: false }],
       [

@@ -1,3 +1,4 @@
+import { hideAsync as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import {
@@ -39,6 +40,7 @@ export function DevRoot({ pendingEnvironment }: { pendingEnvironment: Promise<De
     pendingEnvironment.then(setEnvironment, (error: unknown) => {
       console.error(error);
       setErrorMessage(String(error));
+      void hideSplashScreen();
     });
   }, [pendingEnvironment]);
 

@@ -6,6 +6,7 @@ import type { Services } from '../../src/services/services';
 import { createTestDatabase } from './createTestDatabase';
 import {
   createMemorySecureStore,
+  createTestAppearance,
   createTestCamera,
   createTestClock,
   createTestDatePicker,
@@ -44,6 +45,7 @@ export async function createTestServices(options: TestServiceOptions = {}) {
     openFoodFacts:
       options.openFoodFacts ??
       createOpenFoodFactsStandIn(() => (network.isOnline() ? productMode : 'offline')),
+    appearance: createTestAppearance(),
     camera: createTestCamera(),
     DatePicker: createTestDatePicker(),
     files: createTestFiles(),

@@ -126,6 +126,14 @@ export function createTestPhotos() {
   };
 }
 
+export function createTestAppearance() {
+  const appearance = {
+    colorScheme: 'system',
+    setColorScheme: (colorScheme: string) => void (appearance.colorScheme = colorScheme),
+  };
+  return appearance;
+}
+
 export function createTestHaptics() {
   const haptics = {
     impactCount: 0,

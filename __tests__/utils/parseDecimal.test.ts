@@ -20,6 +20,9 @@ it.each([
   [' 5. ', '.', 5],
   [',5', '.', 0.5],
   ['−1.5', '.', -1.5],
+  ['٧٢٫٤', '.', 72.4],
+  ['٢٫١٥٠', ',', 2.15],
+  ['१९०', '.', 190],
 ])('parses "%s" with the decimal separator "%s" as %d', (text, decimalSeparator, expected) => {
   expect(parseDecimal(text, decimalSeparator)).toBe(expected);
 });

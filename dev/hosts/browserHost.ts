@@ -42,6 +42,7 @@ export function createBrowserHost(): Host {
           const { offline, products = 'ok' } = getOptions();
           return offline || !network.isOnline() ? 'offline' : products;
         }),
+        appearance: { setColorScheme: () => undefined },
         camera: {
           requestAccess: async () => getCameraAccess(),
           hasTorch: () => true,

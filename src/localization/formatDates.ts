@@ -15,15 +15,21 @@ const DATE_STYLES = {
   weekdayInitial: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+const FIXED_OPTIONS = {
+  // A cached formatter keeps the time zone it was created in.
+  timeZone: 'UTC',
+  // The date strip and the pickers count Gregorian days, and some locales default to another calendar.
+  calendar: 'gregory',
+};
+
 export type DateStyle = keyof typeof DATE_STYLES;
 
 const dateFormats = new Map<DateStyle, Intl.DateTimeFormat>();
 
 export function formatDate(date: LocalDate, style: DateStyle): string {
-  // A cached formatter keeps the time zone it was created in, so it is pinned to UTC.
   const dateFormat =
     dateFormats.get(style) ??
-    new Intl.DateTimeFormat(LOCALE_TAG, { ...DATE_STYLES[style], timeZone: 'UTC' });
+    new Intl.DateTimeFormat(LOCALE_TAG, { ...DATE_STYLES[style], ...FIXED_OPTIONS });
   dateFormats.set(style, dateFormat);
   return dateFormat.format(new Date(`${date}T12:00:00Z`));
 }

@@ -3,6 +3,7 @@ import { getLocales } from 'expo-localization';
 
 import { createDatabase } from '../db/database';
 import { createAccountBilling } from './billing/accountBilling';
+import { phoneAppearance } from './device/phoneAppearance';
 import { createPhoneCamera } from './device/phoneCamera';
 import { PhoneDatePicker } from './device/PhoneDatePicker';
 import { phoneFiles } from './device/phoneFiles';
@@ -30,6 +31,7 @@ export function createPhoneServices({
       appVersion: Constants.expoConfig?.version ?? 'unknown',
       contactEmail: process.env.EXPO_PUBLIC_CONTACT_EMAIL,
     }),
+    appearance: phoneAppearance,
     camera: createPhoneCamera(),
     DatePicker: PhoneDatePicker,
     files: phoneFiles,

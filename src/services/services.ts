@@ -1,6 +1,7 @@
 import type { Database } from '../db/database';
 import type { Billing } from './billing/billing';
 import type { Clock } from './clock';
+import type { Appearance } from './device/appearance';
 import type { Camera } from './device/camera';
 import type { DatePicker } from './device/datePicker';
 import type { Files } from './device/files';
@@ -19,6 +20,7 @@ export interface Services {
   /** The base URL of the Trendplate server, or null in a build without one. */
   apiUrl: string | null;
   openFoodFacts: OpenFoodFactsClient;
+  appearance: Appearance;
   camera: Camera;
   DatePicker: DatePicker;
   files: Files;

@@ -1,3 +1,6 @@
+import { normalizeDigits } from './normalizeDigits';
+
+const ARABIC_DECIMAL_SEPARATOR = '\u066b';
 const PLAIN_NUMBER = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const SPACE_BEFORE_THOUSANDS = /(\d)[\s'’](?=\d{3}(\D|$))/g;
 
@@ -12,7 +15,9 @@ const GROUPED_NUMBER = {
  * three digits: with `decimalSeparator` ".", "2,150" is 2150 and "72,4" is 72.4.
  */
 export function parseDecimal(text: string, decimalSeparator: string): number | null {
-  const signedText = text.trim();
+  const signedText = normalizeDigits(text)
+    .replace(ARABIC_DECIMAL_SEPARATOR, decimalSeparator)
+    .trim();
   const sign = /^[-−]/.test(signedText) ? -1 : 1;
   const groupSeparator = decimalSeparator === ',' ? '.' : ',';
 

@@ -17,7 +17,10 @@ export function Column({ gap, align, justify, isFlexible, style, ...props }: Sta
     justifyContent: justify,
     flex: isFlexible ? 1 : undefined,
   };
-  return <View {...props} style={[layoutStyle, style]} />;
+  // React Native flattens a view that only lays out. That drops its role and live region, and a
+  // change of `aria-hidden` would then move its children to another native parent.
+  const isLayoutOnly = (props.role ?? props['aria-live'] ?? props['aria-hidden']) === undefined;
+  return <View collapsable={isLayoutOnly} {...props} style={[layoutStyle, style]} />;
 }
 
 export function Row({ wraps, style, ...props }: StackProps & { wraps?: boolean }) {

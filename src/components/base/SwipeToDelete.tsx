@@ -16,6 +16,8 @@ interface SwipeToDeleteProps {
 }
 
 const ACTION_WIDTH = 88;
+/** Beyond any screen's width, so that a swipe to the right is left to iOS's back gesture. */
+const RIGHT_SWIPE_ACTIVATION_DISTANCE = 10_000;
 
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
   const styles = useStyles();
@@ -30,6 +32,7 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
   return (
     <Swipeable
       ref={swipeableRef}
+      dragOffsetFromLeftEdge={RIGHT_SWIPE_ACTIVATION_DISTANCE}
       rightThreshold={ACTION_WIDTH * 0.75}
       onSwipeableWillOpen={handleOpen}
       childrenContainerStyle={styles.row}

@@ -1,4 +1,5 @@
 import { Switch } from '@rneui/themed';
+import { Platform } from 'react-native';
 
 import { useColors } from '../../theme/useColors';
 import { ListRow } from './ListRow';
@@ -11,13 +12,24 @@ interface SwitchRowProps {
 }
 
 export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps) {
-  const { primary } = useColors();
+  const colors = useColors();
+  // By default Android's thumb has the accent colour in both states, and so has the active track.
+  const androidProps = Platform.OS === 'android' && {
+    thumbColor: value ? colors.primary : colors.textSecondary,
+    trackColor: { true: colors.primaryContainer, false: colors.track },
+  };
   return (
     <ListRow
       title={title}
       subtitle={subtitle}
       trailing={
-        <Switch aria-label={title} color={primary} value={value} onValueChange={onChange} />
+        <Switch
+          aria-label={title}
+          color={colors.primary}
+          value={value}
+          onValueChange={onChange}
+          {...androidProps}
+        />
       }
     />
   );

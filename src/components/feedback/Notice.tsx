@@ -1,5 +1,6 @@
 import { makeStyles } from '@rneui/themed';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { MIN_TOUCH_TARGET, radii } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { Icon, type IconName } from '../base/Icon';
@@ -24,6 +25,7 @@ interface NoticeProps {
 export function Notice({ message, tone = 'primary', icon, action }: NoticeProps) {
   const styles = useStyles();
   const backgroundColor = useColors()[`${tone}Container`];
+  useAnnouncement(tone === 'error' ? message : undefined);
   return (
     <Row gap="sm" style={[styles.notice, { backgroundColor }]}>
       <Icon name={icon ?? DEFAULT_ICONS[tone]} size={20} color={tone} />

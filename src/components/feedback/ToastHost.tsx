@@ -1,4 +1,5 @@
 import { makeStyles } from '@rneui/themed';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
@@ -11,6 +12,8 @@ import type { ToastProps } from './toasts';
 
 /** Clears the tab bar with the docked search bar, and every screen's footer. */
 const BOTTOM_OFFSET = 132;
+/** Clears the footer that stays above the keyboard. */
+const KEYBOARD_OFFSET = 80;
 
 function ToastMessage({ message, onUndo }: ToastProps & { message?: string }) {
   const styles = useStyles();
@@ -37,12 +40,15 @@ const TOAST_CONFIG = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS, and an edge-to-edge Android window does not resize.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   return (
     <Toast
       config={TOAST_CONFIG}
       type="message"
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      avoidKeyboard={false}
+      bottomOffset={Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight + KEYBOARD_OFFSET)}
     />
   );
 }

@@ -3,10 +3,12 @@ import { makeStyles } from '@rneui/themed';
 import { useState } from 'react';
 import type { StyleProp, TextInputProps, ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { MIN_TOUCH_TARGET, radii, typography } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { Column } from '../base/Stack';
 import { Caption, Text } from '../base/Text';
+import { selectFocusedText } from './selectFocusedText';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -24,6 +26,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 }
 
 export function FieldError({ message }: { message: string | undefined }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Caption role="alert" color="error">
@@ -58,6 +61,7 @@ export function TextField(props: TextFieldProps) {
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);
+          if (inputProps.selectTextOnFocus) selectFocusedText(inputProps.value ?? '');
           onFocus?.(event);
         }}
         onBlur={(event) => {

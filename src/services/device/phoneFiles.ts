@@ -4,6 +4,15 @@ import { shareAsync } from 'expo-sharing';
 
 import type { Files } from './files';
 
+async function readText(file: File): Promise<string> {
+  try {
+    return await file.text();
+  } catch {
+    // iOS rejects a file with invalid UTF-8, where Android and this decoder substitute U+FFFD.
+    return new TextDecoder().decode(await file.bytes());
+  }
+}
+
 export const phoneFiles: Files = {
   async pickFile() {
     // There is no type filter, because document providers label CSV and JSON inconsistently.
@@ -11,7 +20,7 @@ export const phoneFiles: Files = {
     const asset = result.assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
-    return { name: asset.name, sizeBytes: asset.size ?? file.size, readText: () => file.text() };
+    return { name: asset.name, sizeBytes: asset.size ?? file.size, readText: () => readText(file) };
   },
 
   async shareFile({ name, mimeType, text }) {

@@ -77,9 +77,9 @@ describe('estimateExpenditure', () => {
   });
 
   it.each([
-    [0, 400],
-    [1, 374],
-    [100, 140],
+    [0, 550],
+    [1, 508],
+    [100, 130],
   ])('with %i weigh-ins up to the window start has a margin of %i kcal', (priorCount, margin) => {
     const estimate = runEstimate({ weighIns: createWeighIns(21 + priorCount) });
     expect(estimate.lowerKcal).toBeCloseTo(2000 - margin, 1);

@@ -19,8 +19,8 @@ const LOW_DAY_SHARE_OF_MEDIAN = 0.6;
 const MAX_DEVIATION_FROM_FORMULA = 0.5;
 
 /** The margin for water noise, and the additional margin of a new trend, which still lags. */
-const NOISE_MARGIN_KCAL = 140;
-const LAG_MARGIN_KCAL = 260;
+const NOISE_MARGIN_KCAL = 130;
+const LAG_MARGIN_KCAL = 420;
 
 /** The eaten total of one day. */
 export interface DailyIntake {

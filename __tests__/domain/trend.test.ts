@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { shiftDate } from '../../src/domain/dates';
 import {
-  calculateTrend,
   isFarFromTrend,
+  listTrendPoints,
   smoothWeighIns,
   TREND_WARM_UP_COUNT,
 } from '../../src/domain/trend';
@@ -17,7 +17,11 @@ const createSample = (dayIndex: number, kg: number) => ({
 const createDailySamples = (weights: number[]) =>
   weights.map((kg, dayIndex) => createSample(dayIndex, kg));
 
-describe('calculateTrend', () => {
+function calculateTrend(samples, endDate, startDate = START_DATE) {
+  return listTrendPoints(smoothWeighIns(samples), { startDate, endDate });
+}
+
+describe('the daily trend', () => {
   it('starts at the first weigh-in and moves a tenth of the way to each later one', () => {
     const trend = calculateTrend(createDailySamples([80, 81, 79]), '2027-01-03');
     expect(trend.map((point) => point.trendKg)).toEqual([
@@ -70,7 +74,7 @@ describe('calculateTrend', () => {
 
   it('has 30 points for 30 days that span a daylight saving change', async () => {
     const trend = await runInTimeZone('Europe/Berlin', () =>
-      calculateTrend([{ date: '2027-03-12', kg: 80 }], '2027-04-10'),
+      calculateTrend([{ date: '2027-03-12', kg: 80 }], '2027-04-10', '2027-03-12'),
     );
     expect(new Set(trend.map((point) => point.date)).size).toBe(30);
   });

@@ -82,17 +82,6 @@ export function listTrendPoints(
   });
 }
 
-/** One point a day from the first weigh-in to `endDate`. */
-export function calculateTrend(
-  weighIns: readonly WeightSample[],
-  endDate: LocalDate,
-): TrendPoint[] {
-  const smoothedWeighIns = smoothWeighIns(weighIns);
-  const startDate = smoothedWeighIns[0]?.date;
-  if (!startDate || startDate > endDate) return [];
-  return listTrendPoints(smoothedWeighIns, { startDate, endDate });
-}
-
 /** Null when there is no weigh-in on or before the end of `range`. */
 export function measureTrendChange(
   smoothedWeighIns: readonly SmoothedWeighIn[],

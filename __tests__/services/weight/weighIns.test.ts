@@ -1,4 +1,4 @@
-import { calculateTrend } from '../../../src/domain/trend';
+import { smoothWeighIns } from '../../../src/domain/trend';
 import { findTrendKg } from '../../../src/services/weight/trendWeight';
 import { deleteWeighIn, saveWeighIn, setGoalWeight } from '../../../src/services/weight/weighIns';
 import {
@@ -109,7 +109,7 @@ describe('the bounded reads of 1,800 weigh-ins', () => {
     );
     const services = await createCoachServices();
     await storeRecords(services, 'weighIn', weighIns);
-    const trend = calculateTrend(weighIns, TODAY);
+    const trend = smoothWeighIns(weighIns);
     const { read } = services.database;
 
     const history = await read((connection) => listWeighInHistory(connection, 30));

@@ -158,3 +158,15 @@ test('a swipe removes an ingredient and Undo restores it', async ({ page }) => {
 
   await expect(row).toBeVisible();
 });
+
+test('an ingredient error scrolls into view on a short screen', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 480 });
+  await openApp(page, { sample: 'onboarded' });
+  await openTab(page, 'Recipes');
+  await pressButton(page, 'New recipe');
+  await fillFields(page, { Name: 'Dal' });
+
+  await pressButton(page, 'Save');
+
+  await expect(page.getByText('Add at least one ingredient.')).toBeInViewport();
+});

@@ -1,4 +1,5 @@
 import { makeStyles } from '@rneui/themed';
+import { useImperativeHandle, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -24,9 +25,19 @@ export function IngredientsCard({ form, scrollRef }: IngredientsCardProps) {
   const styles = useStyles();
   const { haptics } = useServices();
   const list = useIngredientList(form);
+  const cardTopRef = useRef(0);
+  // The form focuses its first invalid field, which brings this card's error into view.
+  useImperativeHandle(list.fieldRef, () => ({
+    focus: () => scrollRef.current?.scrollTo({ y: cardTopRef.current }),
+  }));
 
   return (
-    <Card style={styles.card}>
+    <Card
+      style={styles.card}
+      onLayout={(event) => {
+        cardTopRef.current = event.nativeEvent.layout.y;
+      }}
+    >
       <Column style={styles.header}>
         <Row justify="space-between">
           <Heading>{getText('recipeEditor.ingredients')}</Heading>

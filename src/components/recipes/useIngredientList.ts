@@ -94,6 +94,7 @@ export function useIngredientList(form: RecipeForm) {
 
   return {
     items: field.value,
+    fieldRef: field.ref,
     error: fieldState.error?.message,
     addItem,
     editItem,

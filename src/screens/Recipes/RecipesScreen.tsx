@@ -88,7 +88,11 @@ export function RecipesScreen() {
         <TabHeader
           title={getText('tabs.recipes')}
           actions={
-            <IconButton icon="scan-outline" label={getText('recipes.scan')} onPress={openScanner} />
+            <IconButton
+              icon="barcode-outline"
+              label={getText('recipes.scan')}
+              onPress={openScanner}
+            />
           }
         />
       }

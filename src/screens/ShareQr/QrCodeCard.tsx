@@ -13,6 +13,8 @@ const QUIET_ZONE_MODULES = 4;
 const ERROR_CORRECTION_LEVEL = 'L';
 /** Keeps the whole code in view on a wide or short screen. */
 const MAX_HEIGHT_FRACTION = 0.6;
+/** A code with more modules per side may extend into the screen's gutters. */
+const DENSE_MODULE_COUNT = 100;
 
 function countModulesPerSide(text: string): number {
   // The mask does not affect the size, and a fixed one skips the search for the best.
@@ -26,10 +28,11 @@ export function QrCodeCard({ text, label }: { text: string; label: string }) {
   const moduleCount = useMemo(() => countModulesPerSide(text), [text]);
   const paddedModuleCount = moduleCount + 2 * QUIET_ZONE_MODULES;
   const maxSize = Math.min(width, height * MAX_HEIGHT_FRACTION);
+  const insetSize = maxSize - 2 * spacing.lg;
+  const availableSize = moduleCount > DENSE_MODULE_COUNT ? maxSize : insetSize;
   // Whole pixels give every module the same width, which a decoder needs in a dense code.
-  const moduleSize = Math.floor((maxSize * scale) / paddedModuleCount) / scale;
-  // The card extends into the screen's gutters only when the code needs them.
-  const cardSize = Math.max(maxSize - 2 * spacing.lg, paddedModuleCount * moduleSize);
+  const moduleSize = Math.floor((availableSize * scale) / paddedModuleCount) / scale;
+  const cardSize = Math.max(insetSize, paddedModuleCount * moduleSize);
 
   return (
     <View

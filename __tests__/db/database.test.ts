@@ -84,6 +84,43 @@ describe('rollback', () => {
   );
 });
 
+describe('a failed rollback', () => {
+  it("reports the statement's error when SQLite has already rolled back on a full disk", async () => {
+    const executeSql = await createSqlJsExecutor();
+    const database = await createTestDatabase({ executeSql });
+    await executeSql('pragma max_page_count = 1', []);
+    const foods = Array.from({ length: 500 }, () => buildFood());
+
+    const result = database.write(async (transaction) => {
+      for (const food of foods) await saveRecords(transaction, 'food', [food]);
+    });
+
+    await expect(result).rejects.toMatchObject({
+      cause: { message: 'database or disk is full' },
+    });
+    expect(await executeSql('select count(*) from foods', [])).toEqual([[0]]);
+  });
+
+  it('commits nothing of a transaction that stayed open, and accepts a retried write', async () => {
+    const executeSql = await createSqlJsExecutor();
+    let failingStatement: RegExp | null = /^(commit|rollback)$/;
+    const database = await createTestDatabase({
+      executeSql: (sql, params) =>
+        failingStatement?.test(sql)
+          ? Promise.reject(new Error('disk I/O error'))
+          : executeSql(sql, params),
+    });
+    const saveFood = (name: string) =>
+      database.write((transaction) => saveRecords(transaction, 'food', [buildFood({ name })]));
+    await expect(saveFood('Failed')).rejects.toThrow('commit');
+    failingStatement = null;
+
+    await saveFood('Retried').catch(() => saveFood('Retried'));
+
+    expect(await executeSql('select name from foods', [])).toEqual([['Retried']]);
+  });
+});
+
 describe('change notification', () => {
   async function createObservedDatabase() {
     const database = await createTestDatabase();
@@ -131,6 +168,22 @@ describe('change notification', () => {
 
     await expect(result).rejects.toThrow();
     expect(listener).not.toHaveBeenCalled();
+  });
+
+  it('resolves a committed write and calls the other listeners when one throws', async () => {
+    const logError = jest.spyOn(console, 'error').mockImplementation();
+    const { database, listener } = await createObservedDatabase();
+    listener.mockImplementation(() => {
+      throw new Error('Listener failed');
+    });
+    const secondListener = jest.fn();
+    database.subscribe(secondListener);
+
+    await database.write((transaction) => saveRecords(transaction, 'food', [buildFood()]));
+
+    expect(secondListener).toHaveBeenCalledTimes(1);
+    expect(logError).toHaveBeenCalledTimes(1);
+    logError.mockRestore();
   });
 
   it('stops calling a listener that has unsubscribed', async () => {

@@ -1,3 +1,4 @@
+import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
 import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 
@@ -8,7 +9,7 @@ export type ExecuteSql = (sql: string, params: SqlParameter[]) => Promise<unknow
 
 export type Connection = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
 
-export type Transaction = Connection & { startedAt: Date };
+export type Transaction = Connection & { startedAt: Date; executeSql: ExecuteSql };
 
 /**
  * Calls run one at a time, in order. Inside a callback use its parameter: a nested `read` or
@@ -29,17 +30,56 @@ export function createDatabase(executeSql: ExecuteSql, getNow: () => Date): Data
   let writtenTableNames = new Set<string>();
   let queueTail: Promise<unknown> = Promise.resolve();
 
+  const executeAndTrack: ExecuteSql = (sql, params) => {
+    const tableName = WRITE_STATEMENT.exec(sql)?.[1];
+    if (tableName) writtenTableNames.add(tableName);
+    return executeSql(sql, params);
+  };
+
+  const executeInTransaction: ExecuteSql = (sql, params) =>
+    executeAndTrack(sql, params).catch((error: Error) => {
+      throw new DrizzleQueryError(sql, params, error);
+    });
+
   const connection = drizzle(
     async (sql, params: SqlParameter[], method) => {
-      const tableName = WRITE_STATEMENT.exec(sql)?.[1];
-      if (tableName) writtenTableNames.add(tableName);
-      const rows = await executeSql(sql, params);
+      const rows = await executeAndTrack(sql, params);
       // Drizzle expects the row itself, or undefined, for `get`.
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
     undefined,
     { casing: 'snake_case' },
   );
+
+  /** Drizzle's `transaction` would replace the callback's error with that of a failed rollback. */
+  async function runTransaction<Result>(
+    callback: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    try {
+      // This fails if an earlier rollback left its transaction open, which the one below then ends.
+      await executeInTransaction('begin', []);
+      const result = await callback(
+        Object.assign(connection, { startedAt: getNow(), executeSql: executeInTransaction }),
+      );
+      await executeInTransaction('commit', []);
+      return result;
+    } catch (error) {
+      // On a full disk or an I/O error SQLite has already rolled back, and rejects this statement.
+      await executeSql('rollback', []).catch(() => undefined);
+      throw error;
+    }
+  }
+
+  /** A listener's error must not reject a committed write: the caller's retry would duplicate it. */
+  function notifyListeners(tableNames: ReadonlySet<string>): void {
+    for (const listener of listeners) {
+      try {
+        listener(tableNames);
+      } catch (error) {
+        console.error('A database listener threw after a commit.', error);
+      }
+    }
+  }
 
   function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = queueTail.then(task);
@@ -53,10 +93,8 @@ export function createDatabase(executeSql: ExecuteSql, getNow: () => Date): Data
       enqueue(async () => {
         const tableNames = new Set<string>();
         writtenTableNames = tableNames;
-        const result = await connection.transaction((transaction) =>
-          callback(Object.assign(transaction, { startedAt: getNow() })),
-        );
-        if (tableNames.size > 0) listeners.forEach((listener) => listener(tableNames));
+        const result = await runTransaction(callback);
+        if (tableNames.size > 0) notifyListeners(tableNames);
         return result;
       }),
     subscribe(listener) {

@@ -1,12 +1,12 @@
-import { getTableColumns, inArray, sql } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
+import { inArray } from 'drizzle-orm';
 
 import type { RecordOf, RecordType } from '../domain/records/recordTypes';
 import { splitIntoChunks } from '../utils/splitIntoChunks';
 import type { Connection, Transaction } from './database';
 import * as tables from './schema/records';
+import { upsertTableRows } from './upsertTableRows';
 
-/** Keeps a statement on the widest table below SQLite's limit of 32,766 parameters. */
+/** The number of ids in one `in` list. SQLite allows 32,766 parameters in a statement. */
 export const ROWS_PER_STATEMENT = 500;
 
 export const RECORD_TABLES = {
@@ -46,23 +46,13 @@ export async function findRecord<Type extends RecordType>(
 }
 
 /** Leaves `recordVersions` alone. A local edit uses `saveRecords` instead. */
-export async function upsertRows<Type extends RecordType>(
+export function upsertRows<Type extends RecordType>(
   transaction: Transaction,
   type: Type,
   records: readonly RecordOf<Type>[],
 ): Promise<void> {
   const table: RecordTable = RECORD_TABLES[type];
-  const updatedColumns = Object.fromEntries(
-    Object.keys(getTableColumns(table))
-      .filter((key) => key !== 'id')
-      .map((key) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]),
-  );
-  for (const chunk of splitIntoChunks(records, ROWS_PER_STATEMENT)) {
-    await transaction
-      .insert(table)
-      .values(chunk)
-      .onConflictDoUpdate({ target: table.id, set: updatedColumns });
-  }
+  return upsertTableRows(transaction, table, records);
 }
 
 /** Leaves `recordVersions` alone. A local delete uses `deleteRecords` instead. */

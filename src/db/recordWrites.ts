@@ -1,33 +1,23 @@
-import { sql } from 'drizzle-orm';
-
 import { RECORD_SCHEMAS, type RecordOf, type RecordType } from '../domain/records/recordTypes';
-import { splitIntoChunks } from '../utils/splitIntoChunks';
 import type { Transaction } from './database';
-import { deleteRows, findRecords, ROWS_PER_STATEMENT, upsertRows } from './recordRows';
+import { deleteRows, findRecords, upsertRows } from './recordRows';
 import { recordVersions } from './schema/recordVersions';
+import { upsertTableRows } from './upsertTableRows';
 
 const EARLIEST_UPDATED_AT = 0;
 
 /** Sets `updatedAt` to at least 1 ms after its previous value, so a wrong clock loses no edit. */
-async function markChanged(
+function markChanged(
   transaction: Transaction,
   type: RecordType,
   ids: readonly string[],
   change: { updatedAt: number; deleted: boolean },
 ): Promise<void> {
-  for (const chunk of splitIntoChunks(ids, ROWS_PER_STATEMENT)) {
-    await transaction
-      .insert(recordVersions)
-      .values(chunk.map((id) => ({ type, id, ...change, isDirty: true })))
-      .onConflictDoUpdate({
-        target: [recordVersions.type, recordVersions.id],
-        set: {
-          updatedAt: sql`max(${change.updatedAt}, ${recordVersions.updatedAt} + 1)`,
-          deleted: change.deleted,
-          isDirty: true,
-        },
-      });
-  }
+  const versions = ids.map((id) => ({ type, id, ...change, isDirty: true }));
+  return upsertTableRows(transaction, recordVersions, versions, {
+    updatedAt: 'max(excluded.updated_at, updated_at + 1)',
+    unknownFields: 'unknown_fields',
+  });
 }
 
 async function writeRecords<Type extends RecordType>(

@@ -90,3 +90,15 @@ it('syncs an import and its undo', async () => {
 
   expect(await syncAndListKcal(device, otherDevice)).toEqual([[200], [200]]);
 });
+
+it('restores the entries that an import replaced when it is undone after the first sign-in', async () => {
+  const newDevice = await createDevice();
+  await newDevice.save('diaryEntry', buildEntry({ date: '2026-03-13', kcal: 500 }));
+  await importText(newDevice.services, 'Date,Calories\n2026-03-13,2150', 'replace');
+  await newDevice.signIn(createEmail());
+  await newDevice.sync();
+
+  await undoImport(newDevice.services);
+
+  expect(await syncAndListKcal(newDevice)).toEqual([[500]]);
+});

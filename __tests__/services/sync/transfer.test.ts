@@ -238,6 +238,12 @@ describe('recipes and pantry items', () => {
     expect(await device.readStatus()).toMatchObject({ pendingCount: 0, proPendingCount: 2 });
   });
 
+  it('are not counted as waiting for Pro once deleted', async () => {
+    await device.delete('recipe', recipe.id);
+
+    expect(await device.readStatus()).toMatchObject({ pendingCount: 0, proPendingCount: 1 });
+  });
+
   it('are sent after an upgrade', async () => {
     await device.sync();
 

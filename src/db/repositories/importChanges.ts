@@ -1,9 +1,10 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNull, or } from 'drizzle-orm';
 
 import type { RecordOf } from '../../domain/records/recordTypes';
 import type { Connection, Transaction } from '../database';
 import { importChanges } from '../schema/importChanges';
 import { recordVersions } from '../schema/recordVersions';
+import { upsertTableRows } from '../upsertTableRows';
 import { findVersions } from './recordVersions';
 
 export type ImportedType = (typeof importChanges.$inferSelect)['type'];
@@ -22,7 +23,9 @@ export async function logImportChanges<Type extends ImportedType>(
 ): Promise<void> {
   const previousById = new Map(previousRecords.map((record) => [record.id, record]));
   const versions = await findVersions(transaction, type, ids);
-  await transaction.insert(importChanges).values(
+  await upsertTableRows(
+    transaction,
+    importChanges,
     versions.map(({ id, updatedAt }) => ({
       type,
       id,
@@ -32,7 +35,10 @@ export async function logImportChanges<Type extends ImportedType>(
   );
 }
 
-/** Omits the records that were edited or deleted after the import. */
+/**
+ * Omits the records that were edited or deleted after the import. A record without a version is
+ * included: it is a tombstone that the first sign-in to an account removed.
+ */
 export async function listUndoableChanges<Type extends ImportedType>(
   connection: Connection,
   type: Type,
@@ -40,15 +46,16 @@ export async function listUndoableChanges<Type extends ImportedType>(
   const changes = await connection
     .select({ id: importChanges.id, previousRecord: importChanges.previousRecord })
     .from(importChanges)
-    .innerJoin(
+    .leftJoin(
       recordVersions,
-      and(
-        eq(recordVersions.type, importChanges.type),
-        eq(recordVersions.id, importChanges.id),
-        eq(recordVersions.updatedAt, importChanges.updatedAt),
-      ),
+      and(eq(recordVersions.type, importChanges.type), eq(recordVersions.id, importChanges.id)),
     )
-    .where(eq(importChanges.type, type));
+    .where(
+      and(
+        eq(importChanges.type, type),
+        or(eq(recordVersions.updatedAt, importChanges.updatedAt), isNull(recordVersions.id)),
+      ),
+    );
   return changes as ImportChange<Type>[];
 }
 

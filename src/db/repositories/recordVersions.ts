@@ -5,6 +5,7 @@ import type { Connection, Transaction } from '../database';
 import { deleteRows, findRecords, upsertRows } from '../recordRows';
 import { recordVersions } from '../schema/recordVersions';
 import { rejectedVersions } from '../schema/rejectedVersions';
+import { upsertTableRows } from '../upsertTableRows';
 
 // Each list parameter holds at most one API page of 500 records, so one statement is enough.
 
@@ -35,11 +36,13 @@ function buildPendingFilter(connection: Connection, types: readonly RecordType[]
 export async function countPendingRecords(
   connection: Connection,
   types: readonly RecordType[],
+  { includesTombstones = true } = {},
 ): Promise<number> {
+  const deletedFilter = includesTombstones ? undefined : eq(recordVersions.deleted, false);
   const [row] = await connection
     .select({ recordCount: count() })
     .from(recordVersions)
-    .where(buildPendingFilter(connection, types));
+    .where(and(buildPendingFilter(connection, types), deletedFilter));
   return row?.recordCount ?? 0;
 }
 
@@ -107,18 +110,11 @@ export async function writeServerRecords(
     type,
     versions.filter(({ deleted }) => deleted).map(({ id }) => id),
   );
-  await transaction
-    .insert(recordVersions)
-    .values(versions.map((version) => ({ ...version, isDirty: false })))
-    .onConflictDoUpdate({
-      target: [recordVersions.type, recordVersions.id],
-      set: {
-        updatedAt: sql`excluded.updated_at`,
-        deleted: sql`excluded.deleted`,
-        unknownFields: sql`excluded.unknown_fields`,
-        isDirty: false,
-      },
-    });
+  await upsertTableRows(
+    transaction,
+    recordVersions,
+    versions.map((version) => ({ ...version, isDirty: false })),
+  );
 }
 
 /** A record that was edited after `pushedVersions` was read stays dirty. */
@@ -138,18 +134,11 @@ export async function markVersionsClean(
     .where(and(eq(recordVersions.type, type), inArray(recordVersions.id, unchangedIds)));
 }
 
-export async function markVersionsRejected(
+export function markVersionsRejected(
   transaction: Transaction,
   versions: readonly RecordVersion[],
 ): Promise<void> {
-  if (versions.length === 0) return;
-  await transaction
-    .insert(rejectedVersions)
-    .values(versions.map(({ type, id, updatedAt }) => ({ type, id, updatedAt })))
-    .onConflictDoUpdate({
-      target: [rejectedVersions.type, rejectedVersions.id],
-      set: { updatedAt: sql`excluded.updated_at` },
-    });
+  return upsertTableRows(transaction, rejectedVersions, versions);
 }
 
 /** Returns the first `limit` rejected records, and the count of all of them. */

@@ -6,6 +6,7 @@ import type { Transaction } from '../database';
 import { ROWS_PER_STATEMENT } from '../recordRows';
 import { recordVersions } from '../schema/recordVersions';
 import { restoredRecords } from '../schema/restoredRecords';
+import { upsertTableRows } from '../upsertTableRows';
 
 interface Tombstone {
   type: RecordType;
@@ -14,21 +15,14 @@ interface Tombstone {
   updatedAt: number;
 }
 
-export async function markRestored(
+export function markRestored(
   transaction: Transaction,
   type: RecordType,
   ids: readonly string[],
 ): Promise<void> {
   const restoredAt = transaction.startedAt.getTime();
-  for (const chunk of splitIntoChunks(ids, ROWS_PER_STATEMENT)) {
-    await transaction
-      .insert(restoredRecords)
-      .values(chunk.map((id) => ({ type, id, restoredAt })))
-      .onConflictDoUpdate({
-        target: [restoredRecords.type, restoredRecords.id],
-        set: { restoredAt },
-      });
-  }
+  const rows = ids.map((id) => ({ type, id, restoredAt }));
+  return upsertTableRows(transaction, restoredRecords, rows);
 }
 
 async function findRestoreTimes(

@@ -1,11 +1,11 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 
 import type { RecordOf, RecordType } from '../../domain/records/recordTypes';
-import { splitIntoChunks } from '../../utils/splitIntoChunks';
 import type { Connection, Transaction } from '../database';
-import { RECORD_TABLES, ROWS_PER_STATEMENT, upsertRows } from '../recordRows';
+import { RECORD_TABLES, upsertRows } from '../recordRows';
 import { diaryEntries } from '../schema/records';
 import { recordVersions } from '../schema/recordVersions';
+import { upsertTableRows } from '../upsertTableRows';
 
 // Backup, export and import work on whole tables. Screens read only the rows that they show.
 
@@ -59,26 +59,14 @@ export async function saveTimestampedRecords(
   type: RecordType,
   items: readonly TimestampedRecord[],
 ): Promise<void> {
-  for (const chunk of splitIntoChunks(items, ROWS_PER_STATEMENT)) {
-    await upsertRows(
-      transaction,
-      type,
-      chunk.map(({ record }) => record),
-    );
-    await transaction
-      .insert(recordVersions)
-      .values(
-        chunk.map(({ record, updatedAt }) => ({
-          type,
-          id: record.id,
-          updatedAt,
-          deleted: false,
-          isDirty: true,
-        })),
-      )
-      .onConflictDoUpdate({
-        target: [recordVersions.type, recordVersions.id],
-        set: { updatedAt: sql`excluded.updated_at`, deleted: false, isDirty: true },
-      });
-  }
+  const records = items.map(({ record }) => record);
+  const versions = items.map(({ record, updatedAt }) => ({
+    type,
+    id: record.id,
+    updatedAt,
+    deleted: false,
+    isDirty: true,
+  }));
+  await upsertRows(transaction, type, records);
+  await upsertTableRows(transaction, recordVersions, versions, { unknownFields: 'unknown_fields' });
 }

@@ -25,7 +25,9 @@ export async function readSyncStatus(connection: Connection, isPro: boolean): Pr
   return {
     state,
     pendingCount: await countPendingRecords(connection, listPushableTypes(state, hasProBackup)),
-    proPendingCount: hasProBackup ? 0 : await countPendingRecords(connection, PRO_RECORD_TYPES),
+    proPendingCount: hasProBackup
+      ? 0
+      : await countPendingRecords(connection, PRO_RECORD_TYPES, { includesTombstones: false }),
     rejections: await listRejectedRecords(connection, MAX_LISTED_REJECTION_COUNT),
     // Until the restore has finished, some of the account's target sets can be missing.
     setupConflict: state.restoreProgress

@@ -215,6 +215,12 @@ describe('createAccountBilling', () => {
     );
   });
 
+  it('rejects a 200 response that is not an entitlement', async () => {
+    interceptRequests('GET /entitlement', async () => Response.json({ status: 'ok' }));
+
+    await expect(createAccountBilling(device.services).getEntitlement()).rejects.toThrow('pro');
+  });
+
   it('reports the store as unavailable', async () => {
     await expect(createAccountBilling(device.services).getProducts()).rejects.toThrow('no store');
   });

@@ -5,7 +5,8 @@ import {
   refreshEntitlement,
   requirePro,
 } from '../../../src/services/billing/entitlement';
-import { createTestServices } from '../../support/createTestServices';
+import { purchasePro } from '../../../src/services/billing/purchases';
+import { createTestServices, type TestServices } from '../../support/createTestServices';
 
 const NOW = '2027-01-14T08:30:00.000Z';
 
@@ -14,6 +15,22 @@ async function createProServices() {
   const services = await createTestServices({ store: 'pro' });
   await refreshEntitlement(services);
   return services;
+}
+
+/** Starts a check of the store's current state. The returned function delivers its result. */
+async function startSlowRefresh(services: TestServices) {
+  const entitlement = await services.billing.getEntitlement();
+  let deliverResult: () => void;
+  const delivery = new Promise<void>((resolve) => (deliverResult = resolve));
+  const getEntitlement = () => delivery.then(() => entitlement);
+  const refresh = refreshEntitlement({
+    ...services,
+    billing: { ...services.billing, getEntitlement },
+  });
+  return () => {
+    deliverResult();
+    return refresh;
+  };
 }
 
 describe('isEntitlementActive', () => {
@@ -60,6 +77,38 @@ describe('refreshEntitlement', () => {
     await refreshEntitlement(services);
 
     expect(await isPro(services)).toBe(false);
+  });
+
+  it('ignores the result of a check that started before a purchase', async () => {
+    const services = await createTestServices();
+    const finishRefresh = await startSlowRefresh(services);
+    await purchasePro(services, 'pro_yearly');
+
+    await finishRefresh();
+
+    expect(await isPro(services)).toBe(true);
+  });
+
+  it('ignores the result of a check that started before the last finished one', async () => {
+    const services = await createProServices();
+    const finishRefresh = await startSlowRefresh(services);
+    await services.billing.setMode('free');
+    await refreshEntitlement(services);
+
+    await finishRefresh();
+
+    expect(await isPro(services)).toBe(false);
+  });
+
+  it('writes nothing when the entitlement is unchanged', async () => {
+    const services = await createProServices();
+    const listener = jest.fn();
+    services.database.subscribe(listener);
+    services.clock.advanceDays(1);
+
+    await refreshEntitlement(services);
+
+    expect(listener).not.toHaveBeenCalled();
   });
 
   it('extends Pro after a renewal', async () => {

@@ -2,6 +2,7 @@ import { readCredentials } from '../api/credentials';
 import { sendRequest } from '../api/sendRequest';
 import type { Services } from '../services';
 import type { Billing, Entitlement } from './billing';
+import { entitlementSchema } from './entitlement';
 
 function rejectWithoutStore(): Promise<never> {
   return Promise.reject(new Error('This build has no store; Pro is granted to an account.'));
@@ -21,7 +22,7 @@ export function createAccountBilling({
 
     const { token } = credentials;
     const result = await sendRequest(apiUrl, (client) => client.GET('/entitlement'), { token });
-    if (result.ok) return { pro: result.data.pro, expiresAt: result.data.expiresAt, checkedAt };
+    if (result.ok) return entitlementSchema.parse({ ...result.data, checkedAt });
     if (result.failure.kind === 'unauthorized') return freeEntitlement;
     throw new Error(`GET /entitlement failed with kind=${result.failure.kind}.`);
   }

@@ -161,6 +161,17 @@ describe('restoring after a separate onboarding', () => {
     expect(setupConflict).toEqual({ device: 1900, backup: 2600 });
   });
 
+  it("keeps the device's chosen profile when the file's was edited later", async () => {
+    const { services: oldServices } = await createBackedUpDevice();
+    oldServices.clock.advanceDays(30);
+    await storeRecords(oldServices, 'profile', [profile]);
+    const services = await createOnboardedDevice();
+
+    await restoreBackup(services, await createBackup(oldServices), 'device');
+
+    expect(await readSetup(services)).toEqual({ goal: 'lose', kcal: 1900 });
+  });
+
   it.each([
     ['device', { goal: 'lose', kcal: 1900 }],
     ['backup', { goal: 'gain', kcal: 2600 }],

@@ -106,7 +106,13 @@ export function restoreBackup(
     if (!isSetUp || setupSource === 'backup') {
       await writeLocalValue(transaction, SETTINGS, backup.settings);
     }
+    // The user's choice holds even if the file's profile is the later edit.
+    const keepsDeviceProfile =
+      isSetUp &&
+      setupSource === 'device' &&
+      (await findSetupConflict(transaction, backup)) !== null;
     for (const type of RECORD_TYPES) {
+      if (type === 'profile' && keepsDeviceProfile) continue;
       const items: TimestampedRecord[] = backup.records[type];
       const restoredItems = await listRecordsToRestore(transaction, type, items);
       await saveTimestampedRecords(transaction, type, restoredItems);

@@ -30,6 +30,7 @@ describe('the same data spelled another way', () => {
     ['empty rows', PLAIN_FILE.replaceAll('\n', '\n,,\n\n')],
     ['padded cells', PLAIN_FILE.replaceAll(',', ' , ')],
     ['trailing delimiters', PLAIN_FILE.replaceAll('0\n', '0,\n')],
+    ['full-width characters', PLAIN_FILE.replace('Date', 'Ｄａｔｅ').replace('82.4', '８２．４')],
     ['units in the cells', PLAIN_FILE.replace('82.4', '82.4 kg').replace('2150', '2150 kcal')],
   ])('reads a file with %s', (_description, text) => {
     expect(readValues(text)).toEqual(readValues(PLAIN_FILE));
@@ -84,6 +85,19 @@ describe('dates', () => {
     expect(file.entries.map(({ date }) => date)).toEqual(['2026-01-02', '2026-01-13']);
   });
 
+  it('refuses dates that start with a two-digit year', () => {
+    expect(parseImportFile('Date,Calories\n26-03-13,2000\n26-03-14,2000')).toMatchObject({
+      problem: 'shortYearFirst',
+      example: '26-03-13',
+    });
+  });
+
+  it('reads two-digit years across New Year', () => {
+    const file = parseOrThrow('Date,Calories\n12/31/25,2000\n1/1/26,2000');
+
+    expect(file.entries.map(({ date }) => date)).toEqual(['2025-12-31', '2026-01-01']);
+  });
+
   it('refuses a file that has both orders', () => {
     expect(parseImportFile('Date,Calories\n13/01/2026,2000\n01/14/2026,2000')).toMatchObject({
       problem: 'mixedDateOrder',
@@ -123,11 +137,14 @@ describe('numbers', () => {
     expect(parseOrThrow('Date;Weight (kg)\n2026-03-13;82,125').weighIns[0]?.kg).toBe(82.125);
   });
 
-  it.each(['1/2 cup', '1 1/2 cups', '1.8e2 g'])('keeps the amount %s as text', (amount) => {
-    const file = parseOrThrow(`Date,Food,Amount,Calories\n2026-03-13,Rice,${amount},200`);
+  it.each(['1/2 cup', '1 1/2 cups', '1½ cups', '1.8e2 g'])(
+    'keeps the amount %s as text',
+    (amount) => {
+      const file = parseOrThrow(`Date,Food,Amount,Calories\n2026-03-13,Rice,${amount},200`);
 
-    expect(file.entries).toMatchObject([{ quantity: 1, servingName: amount, kcal: 200 }]);
-  });
+      expect(file.entries).toMatchObject([{ quantity: 1, servingName: amount, kcal: 200 }]);
+    },
+  );
 
   it('asks for the weight unit when the file has none', () => {
     expect(parseImportFile('Date,Weight\n2026-03-13,120')).toMatchObject({ option: 'weightUnit' });

@@ -81,11 +81,25 @@ export function createDateParser(dateOrder: DateOrder): (cell: string) => DateCe
   };
 }
 
+/** In "26-12-13", "26-12-14" the last number varies most, so it is a day and not a year. */
+function findShortYearFirstCell(cells: ReadonlySet<string>): string | undefined {
+  const dates = [...cells].flatMap((cell) => {
+    const match = NUMERIC_DATE.exec(normalizeDate(cell));
+    return match?.[3]?.length === 2 ? [{ cell, match }] : [];
+  });
+  const countValues = (groupIndex: number) =>
+    new Set(dates.map(({ match }) => Number(match[groupIndex]))).size;
+  return countValues(3) > Math.max(countValues(1), countValues(2)) ? dates[0]?.cell : undefined;
+}
+
 /** A number above 12 in any of `cells` decides the order for the file. Otherwise `answer` does. */
 export function resolveDateOrder(
   cells: ReadonlySet<string>,
   answer: DateOrder | undefined,
 ): DateOrder | ImportQuestion | ImportFailure {
+  const example = findShortYearFirstCell(cells);
+  if (example) return { status: 'failed', problem: 'shortYearFirst', example };
+
   let dayFirstExample: string | undefined;
   let monthFirstExample: string | undefined;
   let ambiguousExample: string | undefined;

@@ -27,11 +27,13 @@ type FileProblem =
   | { problem: NonCsvProblem }
   | { problem: 'noHeader' | 'noValueColumn' | 'noEnergyColumn' | 'noRows' }
   | { problem: 'unclosedQuote'; rowNumber: number }
+  | { problem: 'shortYearFirst'; example: string }
   | { problem: 'mixedDateOrder'; dayFirstExample: string; monthFirstExample: string };
 
 export type ImportFailure = { status: 'failed' } & FileProblem;
 
 export type SkipReason =
+  | 'otherTable'
   | 'extraCells'
   | 'truncated'
   | 'noDate'

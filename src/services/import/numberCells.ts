@@ -11,8 +11,8 @@ export const MAX_ROW_NUTRIENT_GRAMS = 2000;
 export const GRAM_FIELDS = ['protein', 'carbs', 'fat', 'fibre', 'sugar'] as const;
 
 const NUMBER_AND_SUFFIX = /^([-+−]?[\d.,]+(?:[\s'’]\d{3}[\d.,]*)*)\s*(.*)$/;
-/** The rest of an exponent, a fraction or a range, as in "1e2", "1 1/2" and "2-3". */
-const NUMBER_CONTINUATION = /^(e[-+]?\d|[\d/-])/i;
+/** The rest of an exponent, a fraction or a range, as in "1e2", "1 1/2", "1½" and "2-3". */
+const NUMBER_CONTINUATION = /^(e[-+]?\d|[\d/¼-¾⅐-⅞-])/i;
 
 /** Splits "4.00 medium" into "4.00" and "medium". Both are empty without a leading number. */
 export function splitNumberCell(cell: string): { numberText: string; suffix: string } {

@@ -6,7 +6,7 @@ import type { ImportOptions, ParseResult } from './importTypes';
 import { resolveDecimalSeparator } from './numberCells';
 import { readRows } from './readRows';
 import { readTable, type Table } from './readTable';
-import { removeDayTotals, removeLaterWeighIns } from './removeDoubleCounts';
+import { removeLaterWeighIns, removeTotals } from './removeDoubleCounts';
 import type { Sliced } from './slicing';
 
 function listIgnoredColumns({ headers, columns }: Table): string[] {
@@ -32,7 +32,7 @@ function* parseSlices(text: string, options: ImportOptions): Sliced<ParseResult>
     weightUnit: options.weightUnit,
   });
   if (values.status === 'ambiguous') return values;
-  const entries = removeDayTotals(values.entries);
+  const entries = removeTotals(values.entries);
   const weighIns = removeLaterWeighIns(values.weighIns);
   return {
     status: 'parsed',

@@ -35,7 +35,7 @@ function readText(cell: string | undefined, maxLength: number): string | null {
   if (!cell) return null;
   // Cutting between the halves of a surrogate pair would leave an invalid string.
   return unescapeFormula(cell)
-    .replace(/\s+/g, ' ')
+    .replace(/[\s\0]+/g, ' ')
     .slice(0, maxLength)
     .replace(/[\uD800-\uDBFF]$/, '');
 }

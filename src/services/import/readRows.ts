@@ -56,7 +56,8 @@ export function* readRows(table: Table, format: FileFormat): Sliced<RowValues | 
   };
   const parseDateCell = createDateParser(format.dateOrder);
   const checkShape = createShapeCheck(table);
-  const values: RowValues = { status: 'read', entries: [], weighIns: [], skippedRows: [] };
+  const skippedRows = table.otherTableRows.map((row) => createSkippedRow(row, 'otherTable'));
+  const values: RowValues = { status: 'read', entries: [], weighIns: [], skippedRows };
 
   for (const [index, row] of table.rows.entries()) {
     if (index > 0 && index % ROWS_PER_SLICE === 0) yield;

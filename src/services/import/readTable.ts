@@ -2,11 +2,13 @@ import Papa from 'papaparse';
 
 import { mapColumns, parseUnit, type Columns, type Field } from './columns';
 import type { ImportFailure } from './importTypes';
+import { isDayTotalLabel } from './totalLabels';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 30;
 const HEADER_SEARCH_LENGTH = 100_000;
 const MISSING_VALUE = /^(#?n\/?a|null|nan|none|[-–—]+)$/i;
+const FULL_WIDTH_ASCII = /[\uFF01-\uFF5E]+/g;
 
 export interface Row {
   rowNumber: number;
@@ -30,6 +32,13 @@ export interface Table extends Header {
   status: 'read';
   /** Blank rows are omitted. */
   rows: Row[];
+  /** The rows from a later header with other columns, until this table's header recurs. */
+  otherTableRows: Row[];
+}
+
+/** NFKC applies to full-width forms only, because it would turn the amount "1½" into "11⁄2". */
+function normalizeCell(cell: string): string {
+  return cell.replace(FULL_WIDTH_ASCII, (text) => text.normalize('NFKC')).trim();
 }
 
 /** Returns every row near the top that has a date column, under each delimiter. */
@@ -38,7 +47,7 @@ function listHeaderCandidates(text: string): Header[] {
   return DELIMITERS.flatMap((delimiter) => {
     const { data } = Papa.parse<string[]>(sample, { delimiter, preview: HEADER_SEARCH_ROW_COUNT });
     return data.flatMap((cells, index) => {
-      const headers = cells.map((cell) => cell.trim());
+      const headers = cells.map(normalizeCell);
       const columns = mapColumns(headers);
       if (!columns.date) return [];
       const preamble = data.slice(0, index).flat().join(' ');
@@ -66,6 +75,13 @@ function applyUnitRow(columns: Columns, { cells }: Row): void {
   }
 }
 
+/** Returns the columns that `data` names if it is a header row, and otherwise null. */
+function parseLaterHeader(data: string[], dateCell: string | undefined): Columns | null {
+  if (/\d/.test(dateCell ?? '')) return null;
+  const columns = mapColumns(data.map(normalizeCell));
+  return columns.date ? columns : null;
+}
+
 /** Keeps only the mapped cells of each row, so memory does not grow with the number of columns. */
 export function readTable(fileText: string): Table | ImportFailure {
   const text = fileText.replace(/\r\n?/g, '\n');
@@ -74,7 +90,9 @@ export function readTable(fileText: string): Table | ImportFailure {
 
   const mappedColumns = Object.entries(header.columns);
   const rows: Row[] = [];
+  const otherTableRows: Row[] = [];
   let rowNumber = 0;
+  let isInOtherTable = false;
   let failure: ImportFailure | undefined;
 
   Papa.parse<string[]>(text, {
@@ -92,16 +110,24 @@ export function readTable(fileText: string): Table | ImportFailure {
 
       const cells: Row['cells'] = {};
       for (const [field, { index }] of mappedColumns) {
-        const cell = data[index]?.trim();
+        const cell = normalizeCell(data[index] ?? '');
         const isMissing = !cell || (field !== 'name' && MISSING_VALUE.test(cell));
         if (!isMissing) cells[field as Field] = cell;
       }
-      rows.push({ rowNumber, cells, cellCount: data.length, filledCellCount });
+      // An unnamed row's "Total" can be in a column that is not read, such as Description.
+      if (!cells.name && !cells.meal && data.some((cell) => isDayTotalLabel(normalizeCell(cell)))) {
+        cells.meal = 'Total';
+      }
+      const laterColumns = rows.length > 0 && parseLaterHeader(data, cells.date);
+      if (laterColumns)
+        isInOtherTable = JSON.stringify(laterColumns) !== JSON.stringify(header.columns);
+      const row = { rowNumber, cells, cellCount: data.length, filledCellCount };
+      (isInOtherTable ? otherTableRows : rows).push(row);
     },
   });
 
   if (failure) return failure;
   if (!rows[0]) return { status: 'failed', problem: 'noRows' };
   applyUnitRow(header.columns, rows[0]);
-  return { status: 'read', ...header, rows };
+  return { status: 'read', ...header, rows, otherTableRows };
 }

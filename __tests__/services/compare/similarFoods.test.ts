@@ -39,7 +39,7 @@ describe('built-in foods', () => {
     ['Skyr natural', [11, 4, 0.2], /yog|kefir/i],
     ['Yoghurt dressing', [2, 8, 10], /dressing/i],
     ['Lean beef mince', [21.5, 0, 5], /beef mince/i],
-    ['Oat drink', [1, 6.7, 1.5], /milk/i],
+    ['Oat drink', [1, 6.7, 1.5], /^(?!.*canned).*(almond|coconut|rice|soya?) ?milk/i],
     ['Rice', [7, 80, 0.7], /rice.*(dry|raw|uncooked)/i],
   ])('for the uncategorised "%s" %j all match %s', async (name, macros, pattern) => {
     const names = await listNames(buildComparedFood(name, macros));

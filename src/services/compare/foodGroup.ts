@@ -6,8 +6,13 @@ import { matchGenericNames, sortMatches } from './matchNames';
 /** "Tuna chunks in spring water" overlaps little with "Tuna steak", but contains "Tuna". */
 const MIN_REFERENCE_COVERAGE = 55;
 
-/** European labels may not call these "milk", which is their name in the built-in table. */
-const PLANT_DRINK = /\b(almond|cashew|coconut|oat|rice|soya?)(?: based)? drinks?\b/i;
+/** By name and composition alone, an oat drink would be closest to porridge or to cow's milk. */
+const PLANT_MILK_NAME =
+  /\b(?:almond|cashew|coconut|oat|plant|rice|soya?)(?: based)? (?:drink|milks?$|milk alternative)/i;
+const PLANT_MILK_GROUP: FoodGroup = {
+  category: 'en:milk-substitutes',
+  kindName: 'plant based milk',
+};
 
 export interface FoodGroup {
   /** A category of the built-in table. */
@@ -32,8 +37,10 @@ export function findFoodGroup(food: ComparedFood): FoodGroup | null {
     return { category, kindName: name };
   }
 
-  const references = (hasCategory ? [getCategoryName(category), name] : [name])
-    .map((kindName) => kindName.replace(PLANT_DRINK, '$1 milk'))
+  const kindNames = hasCategory ? [getCategoryName(category), name] : [name];
+  if (kindNames.some((kindName) => PLANT_MILK_NAME.test(kindName))) return PLANT_MILK_GROUP;
+
+  const references = kindNames
     .flatMap((kindName) => matchGenericNames(kindName).map((match) => ({ ...match, kindName })))
     .filter(
       ({ nameOverlap, coverage }) =>

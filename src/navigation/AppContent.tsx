@@ -1,8 +1,7 @@
-import { makeStyles } from '@rneui/themed';
 import { hideAsync as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { Column } from '../components/base/Stack';
 import { DatePickerHost } from '../components/feedback/DatePickerHost';
 import { DialogHost } from '../components/feedback/DialogHost';
 import { ToastHost } from '../components/feedback/ToastHost';
@@ -18,7 +17,6 @@ import { RootNavigator } from './RootNavigator';
 
 /** Mounts the screens once the values that all of them depend on have loaded. */
 export function AppContent({ children }: { children?: ReactNode }) {
-  const styles = useStyles();
   const settings = useLocalValue(SETTINGS);
   const entitlement = useLocalValue(CACHED_ENTITLEMENT);
   const isOnboarded = useIsOnboarded();
@@ -33,9 +31,9 @@ export function AppContent({ children }: { children?: ReactNode }) {
   if (!isLoaded) return null;
   return (
     <AppThemeProvider preference={settings.theme}>
-      <View style={styles.screens} aria-hidden={isDialogOpen}>
+      <Column isFlexible aria-hidden={isDialogOpen}>
         <RootNavigator isOnboarded={isOnboarded} />
-      </View>
+      </Column>
       <BackgroundTasks />
       <ToastHost />
       <DialogHost />
@@ -44,5 +42,3 @@ export function AppContent({ children }: { children?: ReactNode }) {
     </AppThemeProvider>
   );
 }
-
-const useStyles = makeStyles({ screens: { flex: 1 } });

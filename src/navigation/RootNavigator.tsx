@@ -59,7 +59,8 @@ export function RootNavigator({ isOnboarded }: { isOnboarded: boolean }) {
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        // A full-screen back gesture would compete with dragging across a chart.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         screenLayout={({ navigation, children }) => (
           <ScreenErrorBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
             {children}

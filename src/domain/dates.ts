@@ -1,4 +1,5 @@
-import { addDays, differenceInCalendarDays, lightFormat, startOfISOWeek } from 'date-fns';
+import { addDays, lightFormat, startOfISOWeek } from 'date-fns';
+import { millisecondsInDay } from 'date-fns/constants';
 
 /** A local calendar date as `yyyy-mm-dd`. It has no time zone and sorts as text. */
 export type LocalDate = string;
@@ -24,7 +25,8 @@ export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
 
 /** Negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
-  return differenceInCalendarDays(parseLocalDate(endDate), parseLocalDate(startDate));
+  // A date without a time parses as UTC, where every day has the same length.
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 export function listDates({ startDate, endDate }: DateRange): LocalDate[] {

@@ -4,7 +4,7 @@ import { SAMPLE_NAMES } from './sampleData/sampleNames';
 import { STORE_MODES } from './standIns/fakeStore';
 
 export const CAMERA_MODES = ['granted', 'denied', 'no_camera'] as const;
-export const PRODUCT_MODES = ['ok', 'slow', 'unavailable'] as const;
+export const PRODUCT_MODES = ['ok', 'slow', 'unavailable', 'rate_limited'] as const;
 
 const querySchema = z.object({
   sample: z.enum(SAMPLE_NAMES).optional(),

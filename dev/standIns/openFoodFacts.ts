@@ -11,7 +11,7 @@ import {
 } from '../../src/services/openFoodFacts/results';
 import { SAMPLE_PRODUCTS } from './sampleProducts';
 
-export type OpenFoodFactsMode = 'ok' | 'slow' | 'unavailable' | 'offline';
+export type OpenFoodFactsMode = 'ok' | 'slow' | 'unavailable' | 'rate_limited' | 'offline';
 
 /** Like the real search index, this one lacks the nutrients of some products: every fourth. */
 const SEARCH_INDEX = SAMPLE_PRODUCTS.map((product, index): Product => {

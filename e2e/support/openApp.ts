@@ -12,7 +12,7 @@ export interface AppOptions {
   store?: 'free' | 'pro' | 'expired' | 'refuse' | 'cancel' | 'unavailable';
   offline?: boolean;
   camera?: 'granted' | 'denied' | 'no_camera';
-  products?: 'ok' | 'slow' | 'unavailable';
+  products?: 'ok' | 'slow' | 'unavailable' | 'rate_limited';
   /** A URL, or "none". */
   apiUrl?: string;
   panel?: 'hidden' | 'visible';

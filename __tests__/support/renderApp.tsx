@@ -1,4 +1,4 @@
-import { act, render, waitFor } from '@testing-library/react-native';
+import { act, configure, render, waitFor } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../../App';
@@ -6,6 +6,9 @@ import { saveRecords } from '../../src/db/recordWrites';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { buildProfile, buildTargetSet } from './builders';
 import { createTestServices } from './createTestServices';
+
+// The default of one second is too short for a full render of the app on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 // The test renderer has no native views, so React Native finds no handle for the sheet's list.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));

@@ -36,7 +36,9 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       // The text is English, so a right-to-left system language must not mirror the layout.
       ['expo-localization', { supportsRTL: false }],
       'expo-sqlite',
-      ['expo-secure-store', { faceIDPermission: false }],
+      // The plugin's backup rules would leave the database out of Android's backup and of a transfer
+      // to a new phone. A restored secret has no key there, and the library reads it as null.
+      ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
       [
         'expo-image-picker',
         {

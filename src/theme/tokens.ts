@@ -10,6 +10,8 @@ export const MIN_TOUCH_TARGET = 44;
 export const FIELD_HEIGHT = MIN_TOUCH_TARGET + 2;
 export const ANIMATION_DURATION_MS = 250;
 
+/** Android's largest scale. iOS goes up to 3.6, where one word is wider than the screen. */
+export const FONT_SCALE_LIMIT = 2;
 /** Caps font scaling for text inside a shape of fixed size, such as a ring or a tab. */
 export const COMPACT_FONT_SCALE_LIMIT = 1.3;
 

@@ -2,7 +2,7 @@ import { Button as ElementsButton, makeStyles } from '@rneui/themed';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { ColorName } from '../../theme/colors';
-import { MIN_TOUCH_TARGET, radii, typography } from '../../theme/tokens';
+import { FONT_SCALE_LIMIT, MIN_TOUCH_TARGET, radii, typography } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { Icon, type IconName } from './Icon';
 
@@ -46,6 +46,7 @@ export function Button({ title, onPress, variant = 'primary', icon, ...props }: 
       radius={radii.control}
       containerStyle={[props.isFlexible && styles.flexible, props.style]}
       buttonStyle={[styles.button, props.isCompact && styles.compactButton, backgroundStyle]}
+      titleProps={{ maxFontSizeMultiplier: FONT_SCALE_LIMIT }}
       titleStyle={[styles.title, props.isCompact && typography.bodyStrong, foregroundStyle]}
       disabledStyle={[backgroundStyle, styles.disabled]}
       disabledTitleStyle={foregroundStyle}

@@ -5,7 +5,7 @@ import {
 } from 'react-native';
 
 import type { ColorName } from '../../theme/colors';
-import { typography, type TextVariant } from '../../theme/tokens';
+import { FONT_SCALE_LIMIT, typography, type TextVariant } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 
 export interface TextProps extends NativeTextProps {
@@ -29,6 +29,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
+      maxFontSizeMultiplier={FONT_SCALE_LIMIT}
       {...props}
       style={[
         typography[variant],

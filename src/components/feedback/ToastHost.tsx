@@ -3,6 +3,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getText } from '../../localization/text';
 import { MIN_TOUCH_TARGET, radii } from '../../theme/tokens';
 import { Row } from '../base/Stack';
@@ -17,9 +18,10 @@ const KEYBOARD_OFFSET = 80;
 
 function ToastMessage({ message, onUndo }: ToastProps & { message?: string }) {
   const styles = useStyles();
+  const maxLineCount = useIsLargeText() ? 4 : 2;
   return (
     <Row role="status" gap="sm" style={styles.toast}>
-      <Text color="onInverseSurface" numberOfLines={2} style={styles.message}>
+      <Text color="onInverseSurface" numberOfLines={maxLineCount} style={styles.message}>
         {message}
       </Text>
       {onUndo && (

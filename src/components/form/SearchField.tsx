@@ -2,7 +2,7 @@ import { makeStyles } from '@rneui/themed';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { getText } from '../../localization/text';
-import { radii, typography } from '../../theme/tokens';
+import { FONT_SCALE_LIMIT, radii, typography } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { Icon } from '../base/Icon';
 import { IconButton } from '../base/IconButton';
@@ -28,6 +28,7 @@ export function SearchField({ isOnSurface, ...props }: SearchFieldProps) {
         role="searchbox"
         aria-label={props.placeholder}
         placeholderTextColor={colors.textSecondary}
+        maxFontSizeMultiplier={FONT_SCALE_LIMIT}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { StyleProp, TextInputProps, ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { MIN_TOUCH_TARGET, radii, typography } from '../../theme/tokens';
+import { FONT_SCALE_LIMIT, MIN_TOUCH_TARGET, radii, typography } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { Column } from '../base/Stack';
 import { Caption, Text } from '../base/Text';
@@ -58,6 +58,7 @@ export function TextField(props: TextFieldProps) {
       {!isLabelHidden && <Caption aria-hidden>{label}</Caption>}
       <Input
         aria-label={label}
+        maxFontSizeMultiplier={FONT_SCALE_LIMIT}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);

@@ -3,7 +3,7 @@ import { Image } from 'react-native';
 
 import appIcon from '../../assets/icon.png';
 import { getText } from '../../localization/text';
-import { radii } from '../../theme/tokens';
+import { COMPACT_FONT_SCALE_LIMIT, radii } from '../../theme/tokens';
 import { Column } from '../base/Stack';
 import { Heading, Text } from '../base/Text';
 
@@ -13,7 +13,7 @@ export function AppIdentity({ caption }: { caption: string }) {
   return (
     <Column align="center" gap="xs">
       <Image source={appIcon} aria-hidden style={styles.icon} />
-      <Heading variant="hero" align="center">
+      <Heading variant="hero" align="center" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
         {getText('about.appName')}
       </Heading>
       <Text color="textSecondary" align="center">

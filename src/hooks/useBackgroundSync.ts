@@ -11,14 +11,16 @@ import { useOnResume } from './useOnResume';
 
 /**
  * Opens Account when it has to be seen: for a restore that would otherwise run behind onboarding,
- * after a restart or "replace", and for a choice of targets that the user has not made yet.
+ * after a restart or "replace", and for an open choice of diary or targets, which holds up the backup.
  */
 function useAccountRedirect(): void {
   const isOnboarded = useIsOnboarded();
   const state = useLocalValue(SYNC_STATE);
   const isEnabled = state !== undefined && isSyncEnabled(state);
+  const isOwnerChoiceOpen = !!state?.session && state.session.userId !== state.owner?.userId;
   const shouldOpenAccount =
-    isEnabled && (state.isFirstRestore ? isOnboarded === false : state.heldProfile !== null);
+    isOwnerChoiceOpen ||
+    (isEnabled && (state.isFirstRestore ? isOnboarded === false : state.heldProfile !== null));
 
   useEffect(() => {
     if (shouldOpenAccount) navigationRef.navigate('Account');

@@ -4,7 +4,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { listTargetSets } from '../../../src/db/repositories/targetSets';
+import { signOut } from '../../../src/services/account/signOut';
 import { callApi } from '../../../src/services/api/callApi';
+import { createAccountBilling } from '../../../src/services/billing/accountBilling';
+import { isPro } from '../../../src/services/billing/entitlement';
 import { buildProfile, buildTargetSet } from '../../support/builders';
 import type { TestServices } from '../../support/createTestServices';
 import { createOnboardedServices, openScreen, renderApp } from '../../support/renderApp';
@@ -80,6 +83,26 @@ it('signs in as soon as a sentence with the code is pasted', async () => {
   expect(await findText('Backup is up to date')).toBeOnTheScreen();
 });
 
+it('accepts a code typed in Arabic-Indic digits', async () => {
+  await openAccount();
+
+  await signIn((code) => code.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'.charAt(Number(digit))));
+
+  expect(await findText('Backup is up to date')).toBeOnTheScreen();
+});
+
+it("opens at start while the choice about another account's diary is open", async () => {
+  const device = await createSignedInDevice(createEmail());
+  await device.save('profile', buildProfile());
+  await device.save('targetSet', buildTargetSet());
+  await signOut(device.services);
+  await device.signIn(email);
+
+  await renderApp({ ...services, ...device.services });
+
+  expect(await findText('This phone has another diary')).toBeOnTheScreen();
+});
+
 it('accepts the right code pasted after a wrong one', async () => {
   await openAccount();
   await signIn((code) => (code === '000000' ? '111111' : '000000'));
@@ -139,4 +162,35 @@ it('keeps the targets of this phone when the user chooses them', async () => {
   await waitFor(async () =>
     expect((await services.database.read(listTargetSets))[0]?.kcal).toBe(2100),
   );
+});
+
+describe("with the release build's billing", () => {
+  beforeEach(() => {
+    services = { ...services, billing: { ...services.billing, ...createAccountBilling(services) } };
+  });
+
+  it('unlocks granted Pro when the user signs in from the Paywall', async () => {
+    await createSignedInDevice(email);
+    await getServer().runCommand('grantPro', email);
+    await renderApp(services);
+    await openScreen('Paywall', {});
+
+    await pressButton('Sign in');
+    await signIn();
+    await findText('Backup is up to date');
+    await pressButton('Back');
+
+    expect(await findText(/You have Pro/)).toBeOnTheScreen();
+  });
+
+  it('unlocks Pro that was granted after the sign-in when the user checks the account', async () => {
+    await openSignedInAccount();
+    await openScreen('Paywall', {});
+    await findButton('Check my account');
+    await getServer().runCommand('grantPro', email);
+
+    await pressButton('Check my account');
+
+    await waitFor(async () => expect(await isPro(services)).toBe(true), SERVER_WAIT);
+  });
 });

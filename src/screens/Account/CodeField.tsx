@@ -7,6 +7,7 @@ import { FieldError } from '../../components/form/TextField';
 import { getText } from '../../localization/text';
 import { SIGN_IN_CODE_LENGTH } from '../../services/account/signIn';
 import { COMPACT_FONT_SCALE_LIMIT, radii } from '../../theme/tokens';
+import { normalizeDigits } from '../../utils/normalizeDigits';
 
 interface CodeFieldProps {
   code: string;
@@ -16,7 +17,7 @@ interface CodeFieldProps {
 
 /** Pasted text can hold spaces or words, and follows any digits that were already typed. */
 function extractCode(text: string, previousCode: string): string {
-  const digits = text.replace(/\D/g, '');
+  const digits = normalizeDigits(text).replace(/\D/g, '');
   const addedDigits = digits.startsWith(previousCode) ? digits.slice(previousCode.length) : digits;
   const isReplacement =
     addedDigits.length >= SIGN_IN_CODE_LENGTH || previousCode.length === SIGN_IN_CODE_LENGTH;

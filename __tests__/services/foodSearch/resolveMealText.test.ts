@@ -39,6 +39,11 @@ describe('resolveMealText', () => {
     ['2 slices of bread', 'White bread', 58],
     ['1,5 l milk', 'Whole milk', 1500],
     ['2 eggs, boiled', 'Egg, boiled', 100],
+    [
+      '200g Soup, chicken vegetable, canned, condensed',
+      'Soup, chicken vegetable, canned, condensed',
+      200,
+    ],
     ['3 cucumber slices', 'Cucumber', 21],
     ['5 cherry tomatoes', 'Tomato', 85],
   ])('resolves "%s" to %s and %d g or ml', async (text, expectedName, expectedQuantity) => {
@@ -56,6 +61,7 @@ describe('resolveMealText', () => {
     ['rice, brown', 'Brown rice, cooked'],
     ['soup, tomato', 'Tomato soup'],
     ['cheese, feta', 'Feta'],
+    ['fish, salmon', 'Salmon, cooked'],
     ["McDonald's, french fries", "McDonald's, french fries"],
     ['Soup, chicken vegetable, canned, condensed', 'Soup, chicken vegetable, canned, condensed'],
   ])('reads "%s" as one food', async (text, expectedName) => {
@@ -63,6 +69,7 @@ describe('resolveMealText', () => {
   });
 
   it.each([
+    ['fish, chips', ['Cod, cooked', 'Chips (French fries)']],
     ['egg, toast', ['Egg', 'Toast, white']],
     ['banana, milk', ['Banana', 'Whole milk']],
     ['banana, bread', ['Banana', 'White bread']],
@@ -85,6 +92,10 @@ describe('resolveMealText', () => {
   it('returns a part that matches nothing', async () => {
     const parts = await resolveText('2 eggs, xyzzy, toast');
     expect(parts[1]).toEqual({ text: 'xyzzy', query: 'xyzzy', typedAmount: null, foods: [] });
+  });
+
+  it('returns one query when no part matches', async () => {
+    expect(await resolveText('xyzzy, plugh')).toMatchObject([{ query: 'xyzzy, plugh', foods: [] }]);
   });
 
   it("reads an own food's name with a comma as one food", async () => {

@@ -37,16 +37,23 @@ function isInvertedName({ name, category }: Food, query: string, nextQuery: stri
   return namesKind && containsStems(name, nextQuery);
 }
 
+/** True for "fish" and a food in `en:fishes`. */
+function isInCategory({ category }: Food, query: string): boolean {
+  const categoryStems = splitIntoStems(category?.replace('en:', '') ?? '');
+  return categoryStems.join() === splitIntoStems(query).join();
+}
+
 /** Tells a description ("egg, boiled") from a second food ("egg, toast"). */
 async function describesSameFood(foodSearch: FoodSearch, query: string, nextQuery: string) {
   const joinedQuery = `${query}, ${nextQuery}`;
   const joinedMatches = await foodSearch.findMatches(joinedQuery);
   if (joinedMatches.length === 0) return false;
 
-  const namesFood = async (text: string) => (await foodSearch.findMatches(text)).some(isExactMatch);
-  const nextNamesFood = await namesFood(nextQuery);
+  const findExactMatch = async (text: string) =>
+    (await foodSearch.findMatches(text)).find(isExactMatch);
+  const nextMatch = await findExactMatch(nextQuery);
   // "Bread, egg" is in the table, but someone who types two foods' names means both.
-  const isAmbiguous = nextNamesFood && (await namesFood(query));
+  const isAmbiguous = nextMatch && (await findExactMatch(query));
   const startsName = joinedMatches.some(
     (match) =>
       toPhrase(match.food.name).startsWith(toPhrase(joinedQuery)) &&
@@ -54,7 +61,7 @@ async function describesSameFood(foodSearch: FoodSearch, query: string, nextQuer
   );
   if (startsName) return true;
   if (containsStems(query, nextQuery) || containsStems(nextQuery, query)) return false;
-  if (!nextNamesFood) return true;
+  if (!nextMatch || isInCategory(nextMatch.food, query)) return true;
   return joinedMatches.some(
     (match) => isExactMatch(match) && isInvertedName(match.food, query, nextQuery),
   );
@@ -82,15 +89,30 @@ async function isLongName(foodSearch: FoodSearch, text: string): Promise<boolean
   return foods.some((food) => containsPhrase(food, text));
 }
 
+/** Returns `segments` as one if they are a long name, with at most one amount before or after it. */
+async function joinLongName(foodSearch: FoodSearch, segments: MealTextSegment[]) {
+  const joined = segments.reduce(joinPair);
+  const { text } = joined;
+  if (await isLongName(foodSearch, text)) return { text, query: text, typedAmount: null };
+
+  const amountCount = segments.filter(({ typedAmount }) => typedAmount).length;
+  const hasOuterAmount = segments[0]?.typedAmount ?? segments.at(-1)?.typedAmount;
+  const isName =
+    amountCount === 1 &&
+    hasOuterAmount &&
+    joined.query.split(', ').length > 2 &&
+    (await isLongName(foodSearch, joined.query));
+  return isName ? joined : null;
+}
+
 /** Uses the foods that exist to settle what the parser cannot: returns one segment per food. */
 export async function joinSegments(
   foodSearch: FoodSearch,
   segments: MealTextSegment[],
 ): Promise<MealTextSegment[]> {
-  const text = segments.map((segment) => segment.text).join(', ');
-  if (segments.length > 2 && (await isLongName(foodSearch, text))) {
-    return [{ text, query: text, typedAmount: null }];
-  }
+  const longName = segments.length > 2 && (await joinLongName(foodSearch, segments));
+  if (longName) return [longName];
+
   const joinedSegments: MealTextSegment[] = [];
   for (const parsedSegment of segments) {
     const segment = await removeAmountInName(foodSearch, parsedSegment);

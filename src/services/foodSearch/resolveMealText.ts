@@ -47,5 +47,10 @@ export async function resolveMealText(
     const query = onlySegment.text;
     return [{ text: query, query, typedAmount: null, foods: await foodSearch.search(query) }];
   }
-  return Promise.all(segments.map((segment) => resolveSegment(foodSearch, segment)));
+  const parts = await Promise.all(segments.map((segment) => resolveSegment(foodSearch, segment)));
+  if (parts.length <= 1 || parts.some(({ foods }) => foods.length > 0)) return parts;
+
+  // Text without any match is not a meal. As one query, it can be searched online or created.
+  const query = text.trim();
+  return [{ text: query, query, typedAmount: null, foods: [] }];
 }

@@ -1,6 +1,6 @@
 import { createFoodLoggable, createRecipeLoggable, type Amount, type Loggable } from './amounts';
 import type { StockedFood } from './pantry';
-import type { Food } from './records/food';
+import { isOpenFoodFactsProduct, type Food } from './records/food';
 import type { Recipe } from './records/recipe';
 
 /** What the user picks to log. Logging a `pantry` item also takes it out of stock. */
@@ -16,6 +16,10 @@ export interface ItemAmount {
 
 export function getItemSource(item: LogItem): Food | Recipe {
   return item.kind === 'recipe' ? item.recipe : item.food;
+}
+
+export function isProductItem(item: LogItem): boolean {
+  return item.kind !== 'recipe' && isOpenFoodFactsProduct(item.food);
 }
 
 export function createItemLoggable(item: LogItem): Loggable {

@@ -11,7 +11,8 @@ import { showDatePicker } from '../stores/datePickerStore';
 import { useToday } from '../stores/dateStore';
 import { runAction } from './useAction';
 
-type ChangeName = 'added' | 'planned' | 'removed' | 'eaten' | 'updated' | 'copied' | 'moved';
+type ChangeName =
+  'added' | 'addedOnDate' | 'planned' | 'removed' | 'eaten' | 'updated' | 'copied' | 'moved';
 
 /** Diary changes that end with a haptic and a toast that offers Undo. */
 export function useDiaryActions() {
@@ -32,7 +33,9 @@ export function useDiaryActions() {
   }
 
   function reportAddition(change: DiaryChange): void {
-    reportChange(change.entries[0]?.status === 'planned' ? 'planned' : 'added', change);
+    const [firstEntry] = change.entries;
+    const addedName = firstEntry?.date === today ? 'added' : 'addedOnDate';
+    reportChange(firstEntry?.status === 'planned' ? 'planned' : addedName, change);
   }
 
   function runChange(changeName: ChangeName, applyChange: () => Promise<DiaryChange>): void {

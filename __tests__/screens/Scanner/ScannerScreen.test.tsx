@@ -10,6 +10,7 @@ import type { ProductResult } from '../../../src/services/openFoodFacts/results'
 import { setToday } from '../../../src/stores/dateStore';
 import { buildFood } from '../../support/builders';
 import type { TestServices } from '../../support/createTestServices';
+import { emitAppState, mockAppState } from '../../support/emitAppState';
 import { pressButton } from '../../support/pressControls';
 import { createOnboardedServices, openScreen, renderApp } from '../../support/renderApp';
 import { listStoredRecords } from '../../support/storedRecords';
@@ -36,6 +37,7 @@ function listRouteNames(): string[] {
 beforeEach(async () => {
   services = await createOnboardedServices();
   onFood = jest.fn();
+  mockAppState();
   await renderApp(services);
 });
 
@@ -157,6 +159,39 @@ describe('the camera', () => {
     await openScreen('MyFoods');
 
     await waitFor(() => expect(services.camera.findProps()?.isActive).toBe(false));
+  });
+
+  it('stops in the background and restarts on resume', async () => {
+    await openScanner();
+    await waitFor(() => expect(services.camera.findProps()?.isActive).toBe(true));
+
+    await emitAppState('background');
+    expect(services.camera.findProps()?.isActive).toBe(false);
+
+    await emitAppState('active');
+    expect(services.camera.findProps()?.isActive).toBe(true);
+  });
+
+  it('starts on the return from Settings once access is granted', async () => {
+    services.camera.setAccess('denied');
+    await openScanner();
+    await pressButton('Open Settings');
+    services.camera.setAccess('granted');
+
+    await emitAppState('active');
+
+    await waitFor(() => expect(services.camera.findProps()?.isActive).toBe(true));
+  });
+
+  it('does not request access again on a resume that is not from Settings', async () => {
+    services.camera.setAccess('denied');
+    await openScanner();
+    await screen.findByRole('button', { name: 'Open Settings' });
+    const requestAccess = jest.spyOn(services.camera, 'requestAccess');
+
+    await emitAppState('active');
+
+    expect(requestAccess).not.toHaveBeenCalled();
   });
 
   it('offers Settings when access is denied', async () => {

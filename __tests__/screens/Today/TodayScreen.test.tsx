@@ -1,9 +1,13 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 
+import { Card } from '../../../src/components/base/Card';
+import { ProgressRing } from '../../../src/components/base/ProgressRing';
 import { buildEntry, buildTargetSet } from '../../support/builders';
 import { renderDiary } from '../../support/diaryFixtures';
 import { pressButton } from '../../support/pressControls';
+
+const DEFAULT_RING_SIZE = 136;
 
 function findSummary(eatenKcal) {
   return screen.findByRole('button', { name: new RegExp(`^${eatenKcal} of .* eaten`) });
@@ -109,16 +113,42 @@ describe('TodayScreen', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Add to Dinner' }));
     expect(await screen.findByText('Plan for Dinner')).toBeOnTheScreen();
   });
+});
 
-  it('stacks the ring above the bars at font scale 2', async () => {
-    const window = Dimensions.get('window');
-    Dimensions.set({ window: { ...window, fontScale: 2 } });
+describe('the summary with 2,888 of 3,150 kcal', () => {
+  const window = Dimensions.get('window');
+  afterAll(() => Dimensions.set({ window }));
+
+  async function renderSummary(fontScale) {
+    Dimensions.set({ window: { ...window, fontScale } });
     await renderDiary({
       diaryEntry: [buildEntry({ kcal: 2888 })],
       targetSet: [buildTargetSet({ kcal: 3150, effectiveFrom: '2027-01-14' })],
     });
-    const [card] = (await findSummary('2,888')).children;
-    await waitFor(() => expect(card.findByType('View')).not.toHaveStyle({ flexDirection: 'row' }));
-    act(() => Dimensions.set({ window }));
-  });
+    return findSummary('2,888');
+  }
+
+  it.each([
+    [1, 'row'],
+    [2, 'column'],
+  ])(
+    'at font scale %d lays out the ring and the bars in a %s',
+    async (fontScale, expectedDirection) => {
+      const card = (await renderSummary(fontScale)).findByType(Card).findByType('View');
+      expect(StyleSheet.flatten(card.props.style).flexDirection ?? 'column').toBe(
+        expectedDirection,
+      );
+    },
+  );
+
+  it.each(['2,888', 'of 3,150 kcal'])(
+    'at font scale 2 scales "%s" no more than the ring',
+    async (text) => {
+      const summary = await renderSummary(2);
+      const ringScale = summary.findByType(ProgressRing).props.size / DEFAULT_RING_SIZE;
+      const { props } = within(summary).getByText(text, { includeHiddenElements: true });
+      expect(props).toMatchObject({ numberOfLines: 1, adjustsFontSizeToFit: true });
+      expect(props.maxFontSizeMultiplier).toBeCloseTo(ringScale);
+    },
+  );
 });

@@ -71,6 +71,14 @@ describe('updateEntries', () => {
     expect(await readEntries(TOMORROW)).toMatchObject([{ meal: 'dinner', status: 'eaten' }]);
   });
 
+  it('reports no entry when the changes are already applied', async () => {
+    const entry = buildEntry({ status: 'planned' });
+    const { services } = await createDiary([entry]);
+    await updateEntries(services, [entry], { status: 'eaten' });
+    const { entries } = await updateEntries(services, [entry], { status: 'eaten' });
+    expect(entries).toEqual([]);
+  });
+
   it('restores the date and the status on undo', async () => {
     const entry = buildEntry();
     const { services, readEntries } = await createDiary([entry]);

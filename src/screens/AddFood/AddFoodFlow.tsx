@@ -12,36 +12,60 @@ import { EditEntryStep } from './entry/EditEntryStep';
 import { QuantityStep } from './entry/QuantityStep';
 import { QuickAddStep } from './entry/QuickAddStep';
 import { leaveStep } from './unsavedInput';
+import { useCloseOnNewDay } from './useCloseOnNewDay';
 
 export function AddFoodFlow({ request }: { request: AddFoodRequest }) {
   const { clock } = useServices();
   const [step, setStep] = useState(request.firstStep);
-  const [destination, setDestination] = useState<Destination>(() => ({
+  const [browseDestination, setBrowseDestination] = useState<Destination>(() => ({
     date: useDateStore.getState().selectedDate,
     meal: getMealForHour(clock.getNow().getHours()),
     ...request.destination,
   }));
+  // A meal or a date that is picked for one entry does not outlive that entry's step.
+  const [entryDestination, setEntryDestination] = useState<Destination | null>(null);
   // Held here, so that it survives a visit to another step.
-  const browseState = useBrowseState(destination);
+  const browseState = useBrowseState(browseDestination);
+  useCloseOnNewDay();
 
-  const canReturnToBrowse = request.firstStep.name === 'browse' && step.name !== 'browse';
-  const goBack = () =>
-    leaveStep(canReturnToBrowse ? () => setStep({ name: 'browse' }) : closeAddFood);
+  function exitStep() {
+    if (request.firstStep.name !== 'browse' || step.name === 'browse') {
+      closeAddFood();
+      return;
+    }
+    setEntryDestination(null);
+    setStep({ name: 'browse' });
+  }
+
+  const goBack = () => leaveStep(exitStep);
   useAndroidBack(useIsFocused(), goBack);
 
-  const stepProps = { destination, onDestinationChange: setDestination, onBack: goBack };
+  const stepProps = {
+    destination: entryDestination ?? browseDestination,
+    onDestinationChange: setEntryDestination,
+    onBack: goBack,
+  };
   switch (step.name) {
     case 'browse':
       return (
         <BrowseStep
-          {...stepProps}
+          destination={browseDestination}
+          onDestinationChange={setBrowseDestination}
+          onBack={goBack}
           state={browseState}
           focusesSearch={step.focusesSearch}
           onStep={setStep}
         />
       );
     case 'quantity':
-      return <QuantityStep {...stepProps} item={step.item} amount={step.amount} />;
+      return (
+        <QuantityStep
+          {...stepProps}
+          item={step.item}
+          amount={step.amount}
+          onFoodDeleted={exitStep}
+        />
+      );
     case 'quickAdd':
       return <QuickAddStep {...stepProps} entry={null} />;
     case 'edit':

@@ -72,6 +72,8 @@ function Sheet({ request }: { request: AddFoodRequest }) {
 
   return (
     <View
+      // Android would flatten the view while the sheet is open and re-parent it as it closes.
+      collapsable={false}
       role="dialog"
       aria-modal={isOpen}
       aria-hidden={!isOpen}

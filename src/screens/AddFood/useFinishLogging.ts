@@ -1,3 +1,4 @@
+import type { LocalDate } from '../../domain/dates';
 import { useDiaryActions } from '../../hooks/useDiaryActions';
 import type { DiaryChange } from '../../services/diary/insertEntries';
 import { closeAddFood } from '../../stores/addFoodStore';
@@ -10,9 +11,9 @@ export function useFinishLogging() {
       closeAddFood();
       reportAddition(change);
     },
-    finishUpdate: (change: DiaryChange) => {
+    finishUpdate: (change: DiaryChange, previousDate: LocalDate) => {
       closeAddFood();
-      reportChange('updated', change);
+      reportChange(change.entries[0]?.date === previousDate ? 'updated' : 'moved', change);
     },
   };
 }

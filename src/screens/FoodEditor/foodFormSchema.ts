@@ -7,13 +7,13 @@ import {
   createOptionalTextSchema,
   createTextSchema,
 } from '../../components/form/fieldSchemas';
+import { preserveUnchanged } from '../../components/form/preserveUnchanged';
 import type { FoodDraft } from '../../domain/foodDraft';
 import { hasImpossibleComposition } from '../../domain/foodValidation';
 import { MAX_PORTION_NAME_LENGTH, MAX_QUANTITY } from '../../domain/limits';
 import { getMaxLabelValue, type LabelNutrient } from '../../domain/nutritionLabel';
 import { MAX_PACK_SIZE } from '../../domain/pantry';
 import { foodSchema, type Food } from '../../domain/records/food';
-import { formatInputNumber } from '../../localization/formatNumbers';
 import { getText } from '../../localization/text';
 import type { FoodInput } from '../../services/foods/saveFood';
 import { getLabelFormat, readNutrients, type FoodFormValues } from './foodFormValues';
@@ -52,12 +52,6 @@ function createLabelSchema(values: FoodFormValues) {
     sugar100: createOptionalNumberSchema(getRules('sugar100')),
     fibre100: createOptionalNumberSchema(getRules('fibre100')),
   });
-}
-
-/** A prefill is rounded for display, so an unchanged field keeps `original`. */
-function preserveUnchanged(parsed: number | null, original: number | null | undefined) {
-  const isUnchanged = formatInputNumber(parsed) === formatInputNumber(original);
-  return isUnchanged ? (original ?? null) : parsed;
 }
 
 /** A built-in food that is edited, or a product without its barcode, becomes the user's own. */

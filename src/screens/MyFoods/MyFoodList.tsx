@@ -62,6 +62,8 @@ export function MyFoodList({ foods }: { foods: Food[] }) {
           </EmptyState>
         }
         ListFooterComponent={matches.some(isOpenFoodFactsProduct) ? <OpenFoodFactsCredit /> : null}
+        // Each row has a swipe gesture, which makes the default of 21 screens slow to mount.
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={LIST_CONTENT_STYLE}

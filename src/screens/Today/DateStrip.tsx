@@ -31,7 +31,9 @@ export function DateStrip({ selectedDate }: { selectedDate: LocalDate }) {
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
-    .onEnd(({ velocityX }) => shiftWeek(velocityX < 0 ? 1 : -1));
+    .onEnd(({ translationX }, isSuccessful) => {
+      if (isSuccessful) shiftWeek(translationX < 0 ? 1 : -1);
+    });
 
   const weekActionProps = {
     accessibilityActions: [

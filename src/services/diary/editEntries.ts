@@ -60,7 +60,10 @@ export function copyEntries(
   );
 }
 
-/** Applies `changes` to the stored entries. One that moves to a future date becomes planned. */
+/**
+ * Applies `changes` to the stored entries. One that moves to a future date becomes planned.
+ * The result omits entries that already have `changes`, so a repeated call offers no Undo.
+ */
 export function updateEntries(
   services: DiaryServices,
   entries: readonly DiaryEntry[],
@@ -68,7 +71,9 @@ export function updateEntries(
 ): Promise<DiaryChange> {
   return services.database.write(async (transaction) => {
     const today = toLocalDate(transaction.startedAt);
-    const storedEntries = await findRecords(transaction, 'diaryEntry', listIds(entries));
+    const storedEntries = (await findRecords(transaction, 'diaryEntry', listIds(entries))).filter(
+      (entry) => JSON.stringify({ ...entry, ...changes }) !== JSON.stringify(entry),
+    );
     const updatedEntries = storedEntries.map((storedEntry) => {
       const entry = { ...storedEntry, ...changes };
       if (entry.date === storedEntry.date) return entry;

@@ -18,6 +18,7 @@ export interface ItemMatch {
 export interface SearchPart {
   text: string;
   query: string;
+  typedAmount: TypedAmount | null;
   matches: ItemMatch[];
 }
 
@@ -43,7 +44,8 @@ export async function searchItems(
   const textParts = await resolveMealText(getFoodSearch(database), text, decimalSeparator);
   return database.read(async (connection) => {
     const parts: SearchPart[] = [];
-    for (const { foods, typedAmount, ...part } of textParts) {
+    for (const { foods, ...part } of textParts) {
+      const { typedAmount } = part;
       const isPlainQuery = textParts.length === 1 && !typedAmount;
       const recipes = (isPlainQuery ? await listRecipes(connection) : [])
         .filter(({ name }) => matchesQuery(name, part.query))

@@ -50,7 +50,9 @@ export function BrowseHeader({ destination, onDestinationChange, onBack }: StepP
           onPress={showMealMenu}
           style={styles.mealButton}
         >
-          <Text variant="section">{title}</Text>
+          <Text variant="section" style={styles.title}>
+            {title}
+          </Text>
           <Icon name="chevron-down" size={16} color="textSecondary" />
         </Touchable>
         <Caption>
@@ -64,7 +66,9 @@ export function BrowseHeader({ destination, onDestinationChange, onBack }: StepP
 
 const useStyles = makeStyles(({ spacing }) => ({
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  title: { flexShrink: 1 },
   mealButton: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

@@ -8,9 +8,8 @@ import { OpenFoodFactsCredit } from '../../../components/food/OpenFoodFactsCredi
 import { SectionLabel } from '../../../components/layout/SectionLabel';
 import { calculateNutrients } from '../../../domain/amounts';
 import type { Destination } from '../../../domain/diary';
-import { createItemLoggable, getItemSource } from '../../../domain/logItems';
+import { createItemLoggable, getItemSource, isProductItem } from '../../../domain/logItems';
 import { calculateServingsLeft } from '../../../domain/pantry';
-import { isOpenFoodFactsProduct } from '../../../domain/records/food';
 import { formatAmount, formatServings, joinDetails } from '../../../localization/formatAmounts';
 import { formatKcal } from '../../../localization/formatNumbers';
 import { getText } from '../../../localization/text';
@@ -47,7 +46,7 @@ function formatDetails({ item, amount }: ItemMatch): string {
 function ItemRow({ match, state, onStep }: BrowseListProps & { match: ItemMatch }) {
   const { item, amount } = match;
   const { name } = getItemSource(item);
-  const isAdded = state.isAdded(item);
+  const isAdded = amount !== null && state.isAdded({ item, amount });
   const openQuantityStep = () => onStep({ name: 'quantity', item, amount: amount ?? undefined });
 
   return (
@@ -70,7 +69,7 @@ function ItemRow({ match, state, onStep }: BrowseListProps & { match: ItemMatch 
 }
 
 function isProductRow(row: ItemListRow): boolean {
-  return 'item' in row && row.item.kind !== 'recipe' && isOpenFoodFactsProduct(row.item.food);
+  return 'item' in row && isProductItem(row.item);
 }
 
 function getRowKey(row: ItemListRow): string {

@@ -6,11 +6,12 @@ import { Button } from '../../../components/base/Button';
 import { Column } from '../../../components/base/Stack';
 import { Text } from '../../../components/base/Text';
 import { Notice } from '../../../components/feedback/Notice';
+import { OpenFoodFactsCredit } from '../../../components/food/OpenFoodFactsCredit';
 import { MacroLine } from '../../../components/nutrition/MacroLine';
 import { useServices } from '../../../context/ServicesContext';
 import { calculateNutrients } from '../../../domain/amounts';
 import type { Destination } from '../../../domain/diary';
-import { createItemLoggable } from '../../../domain/logItems';
+import { createItemLoggable, isProductItem } from '../../../domain/logItems';
 import { sumNutrients } from '../../../domain/nutrition';
 import { useAction } from '../../../hooks/useAction';
 import { useDiaryActions } from '../../../hooks/useDiaryActions';
@@ -22,7 +23,7 @@ import { closeAddFood } from '../../../stores/addFoodStore';
 import { SheetFooter } from '../SheetFooter';
 import { useUnsavedInput } from '../unsavedInput';
 import { MealTextRow } from './MealTextRow';
-import { createRowState, toItemAmount } from './mealTextRows';
+import { createRowStates, toItemAmount, type MealTextRowState } from './mealTextRows';
 
 interface MealTextListProps {
   parts: SearchPart[];
@@ -36,11 +37,10 @@ export function MealTextList({ parts, destination, onUnmatchedText }: MealTextLi
   const styles = useStyles();
   const services = useServices();
   const { reportAddition } = useDiaryActions();
-  const [rows, setRows] = useState(() =>
-    parts.flatMap((part, index) =>
-      part.matches[0] ? createRowState(index, part, part.matches[0]) : [],
-    ),
-  );
+  const [list, setList] = useState(() => ({ parts, rows: createRowStates(parts) }));
+  if (list.parts !== parts) setList({ parts, rows: createRowStates(parts, list) });
+  const { rows } = list;
+  const setRows = (nextRows: MealTextRowState[]) => setList({ parts, rows: nextRows });
   const unmatchedTexts = parts
     .filter(({ matches }) => matches.length === 0)
     .map(({ text }) => text);
@@ -78,6 +78,7 @@ export function MealTextList({ parts, destination, onUnmatchedText }: MealTextLi
             onRemove={() => setRows(rows.filter((other) => other !== row))}
           />
         ))}
+        {rows.some(({ item }) => isProductItem(item)) && <OpenFoodFactsCredit />}
       </BottomSheetScrollView>
       {rows.length > 0 && (
         <SheetFooter>

@@ -13,7 +13,7 @@ import { formatKcal } from '../../../localization/formatNumbers';
 import { getText } from '../../../localization/text';
 import { showMenu } from '../../../stores/dialogStore';
 import { quantitySchema } from '../quantitySchema';
-import { createRowState, toItemAmount, type MealTextRowState } from './mealTextRows';
+import { changeRowUnit, createRowState, toItemAmount, type MealTextRowState } from './mealTextRows';
 
 const MAX_ALTERNATIVE_COUNT = 8;
 
@@ -47,7 +47,7 @@ export function MealTextRow({ row, onChange, onRemove }: MealTextRowProps) {
       loggable.units.map((otherUnit) => ({
         label: formatUnitWithSize(otherUnit),
         icon: isSameUnit(otherUnit, unit) ? 'checkmark-circle' : 'ellipse-outline',
-        onPress: () => onChange({ ...row, unit: otherUnit }),
+        onPress: () => onChange(changeRowUnit(row, otherUnit)),
       })),
     );
   }
@@ -78,7 +78,9 @@ export function MealTextRow({ row, onChange, onRemove }: MealTextRowProps) {
             label={getText('mealText.amountOf', { name })}
             isLabelHidden
             value={quantityText}
-            onChangeText={(text) => onChange({ ...row, quantityText: text })}
+            onChangeText={(text) =>
+              onChange({ ...row, quantityText: text, isQuantityEdited: true })
+            }
             keyboardType="decimal-pad"
             selectTextOnFocus
             style={styles.quantity}

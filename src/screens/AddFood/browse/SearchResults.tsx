@@ -1,5 +1,7 @@
 import { LoadingState } from '../../../components/feedback/LoadingState';
 import { SearchFallbacks, splitMatches } from '../../../components/food/SearchFallbacks';
+import { resolveTypedAmount } from '../../../domain/mealText/typedAmount';
+import type { Food } from '../../../domain/records/food';
 import { useFoodSearch } from '../../../hooks/useFoodSearch';
 import { getText } from '../../../localization/text';
 import { createSection, ItemList, type BrowseListProps } from './ItemList';
@@ -13,7 +15,6 @@ export function SearchResults(props: BrowseListProps) {
   if (result.parts.length > 1) {
     return (
       <MealTextList
-        key={result.text}
         parts={result.parts}
         destination={props.destination}
         onUnmatchedText={search.setText}
@@ -21,14 +22,15 @@ export function SearchResults(props: BrowseListProps) {
     );
   }
 
-  const { topMatches, otherMatches } = splitMatches(result.parts[0]?.matches ?? []);
-  const fallbacks = (
-    <SearchFallbacks
-      search={search}
-      result={result}
-      onFood={(food) => props.onStep({ name: 'quantity', item: { kind: 'food', food } })}
-    />
-  );
+  const { matches = [], typedAmount } = result.parts[0] ?? {};
+  const { topMatches, otherMatches } = splitMatches(matches);
+
+  function openQuantityStep(food: Food) {
+    const amount = (typedAmount && resolveTypedAmount(food, typedAmount)) ?? undefined;
+    props.onStep({ name: 'quantity', item: { kind: 'food', food }, amount });
+  }
+
+  const fallbacks = <SearchFallbacks search={search} result={result} onFood={openQuantityStep} />;
   return (
     <ItemList
       {...props}

@@ -4,6 +4,7 @@ import { Button } from '../../../components/base/Button';
 import type { IconName } from '../../../components/base/Icon';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { LoadingState } from '../../../components/feedback/LoadingState';
+import { LockedState } from '../../../components/feedback/LockedState';
 import { useIsPro } from '../../../hooks/usePro';
 import { getText } from '../../../localization/text';
 import { ItemList, type BrowseListProps } from './ItemList';
@@ -43,29 +44,20 @@ function EmptyTab({ tab }: { tab: BrowseTab }) {
   );
 }
 
-function LockedPantry() {
-  const navigation = useNavigation();
-  return (
-    <EmptyState
-      icon="lock-closed-outline"
-      title={getText('addFood.pantryLocked.title')}
-      message={getText('addFood.pantryLocked.message')}
-    >
-      <Button
-        title={getText('addFood.pantryLocked.action')}
-        onPress={() => navigation.navigate('Paywall', {})}
-      />
-    </EmptyState>
-  );
-}
-
 export function TabContent(props: BrowseListProps) {
   const { tab } = props.state;
   const rows = useTabRows(tab, props.destination.meal);
   const isPro = useIsPro();
 
-  if (tab === 'pantry' && !isPro)
-    return <ItemList {...props} rows={[]} emptyState={<LockedPantry />} />;
+  if (tab === 'pantry' && !isPro) {
+    const lockedState = (
+      <LockedState
+        title={getText('addFood.pantryLocked.title')}
+        message={getText('addFood.pantryLocked.message')}
+      />
+    );
+    return <ItemList {...props} rows={[]} emptyState={lockedState} />;
+  }
   if (!rows) return <LoadingState />;
   return <ItemList {...props} rows={rows} emptyState={<EmptyTab tab={tab} />} />;
 }

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import { useServices } from '../../../context/ServicesContext';
 import type { Destination } from '../../../domain/diary';
-import { getItemSource, type ItemAmount, type LogItem } from '../../../domain/logItems';
+import { getItemSource, type ItemAmount } from '../../../domain/logItems';
 import { runAction } from '../../../hooks/useAction';
 import { useSearchText } from '../../../hooks/useSearchText';
 import type { DiaryChange } from '../../../services/diary/insertEntries';
@@ -13,31 +13,36 @@ export type BrowseTab = (typeof BROWSE_TABS)[number];
 
 export type BrowseState = ReturnType<typeof useBrowseState>;
 
+/** A row is ticked only for the amount and the meal that it was logged with. */
+function getAdditionKey({ item, amount }: ItemAmount, { meal }: Destination): string {
+  const { quantity, unit, servingName } = amount;
+  return JSON.stringify([meal, item.kind, getItemSource(item).id, quantity, unit, servingName]);
+}
+
 export function useBrowseState(destination: Destination) {
   const services = useServices();
   const search = useSearchText();
   const [tab, setTab] = useState<BrowseTab>('recents');
   const [additions, setAdditions] = useState<ReadonlyMap<string, DiaryChange>>(new Map());
+  // A tap can arrive between a write and the next render, so toggling does not read the state.
+  const latestAdditions = useRef(new Map<string, DiaryChange>());
   const pendingKeys = useRef(new Set<string>());
 
-  /** The meal is part of the key, so the same food can be added to two meals in one visit. */
-  const getAdditionKey = (item: LogItem) => `${destination.meal}:${getItemSource(item).id}`;
-
   async function applyToggle(key: string, itemAmount: ItemAmount) {
-    const addition = additions.get(key);
+    const addition = latestAdditions.current.get(key);
     if (addition) {
       await addition.undo();
-      setAdditions((current) => new Map([...current].filter(([otherKey]) => otherKey !== key)));
+      latestAdditions.current.delete(key);
     } else {
-      const change = await logItems(services, [itemAmount], destination);
-      setAdditions((current) => new Map(current).set(key, change));
+      latestAdditions.current.set(key, await logItems(services, [itemAmount], destination));
     }
+    setAdditions(new Map(latestAdditions.current));
     services.haptics.playLightImpact();
   }
 
   /** Logs `itemAmount`, or takes it back if this visit to the sheet logged it. */
   function toggleItem(itemAmount: ItemAmount) {
-    const key = getAdditionKey(itemAmount.item);
+    const key = getAdditionKey(itemAmount, destination);
     if (pendingKeys.current.has(key)) return;
     pendingKeys.current.add(key);
     void runAction(() => applyToggle(key, itemAmount)).then(() => pendingKeys.current.delete(key));
@@ -48,7 +53,7 @@ export function useBrowseState(destination: Destination) {
     tab,
     setTab,
     toggleItem,
-    isAdded: (item: LogItem) => additions.has(getAdditionKey(item)),
+    isAdded: (itemAmount: ItemAmount) => additions.has(getAdditionKey(itemAmount, destination)),
     addedEntries: [...additions.values()].flatMap(({ entries }) => entries),
   };
 }

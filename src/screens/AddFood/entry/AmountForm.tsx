@@ -23,12 +23,13 @@ import type { DiaryEntry } from '../../../domain/records/diaryEntry';
 import { isOpenFoodFactsProduct, type Food } from '../../../domain/records/food';
 import { useAction } from '../../../hooks/useAction';
 import {
+  formatCountedUnitName,
+  formatInputQuantity,
   formatKcalPer100,
-  formatUnitName,
   formatUnitWithSize,
   joinDetails,
 } from '../../../localization/formatAmounts';
-import { formatInputNumber, formatKcal } from '../../../localization/formatNumbers';
+import { formatKcal } from '../../../localization/formatNumbers';
 import { getText } from '../../../localization/text';
 import { quantitySchema } from '../quantitySchema';
 import type { StepProps } from '../stepProps';
@@ -66,7 +67,7 @@ export function AmountForm({
   const [prefilledAmount, setPrefilledAmount] = useState(initialAmount);
   const form = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { quantity: formatInputNumber(initialAmount.quantity) },
+    defaultValues: { quantity: formatInputQuantity(initialAmount.quantity) },
   });
   const { field, fieldState } = useController({ control: form.control, name: 'quantity' });
 
@@ -82,9 +83,11 @@ export function AmountForm({
       setPrefilledAmount({ ...prefilledAmount, ...unit });
       return;
     }
-    const amount = convertToUnit(prefilledAmount, unit);
+    const amount = isSameUnit(unit, initialAmount)
+      ? initialAmount
+      : convertToUnit(prefilledAmount, unit);
     setPrefilledAmount(amount);
-    form.reset({ quantity: formatInputNumber(amount.quantity) });
+    form.reset({ quantity: formatInputQuantity(amount.quantity) });
   }
 
   const saveAction = useAction(() =>
@@ -120,7 +123,7 @@ export function AmountForm({
         <HeroNumberInput
           label={getText('quantity.amount')}
           value={field.value}
-          suffix={formatUnitName(prefilledAmount)}
+          suffix={formatCountedUnitName(previewAmount)}
           error={fieldState.error?.message}
           onChangeText={field.onChange}
           onSubmit={saveAction.run}

@@ -2,7 +2,12 @@ import { LoadingState } from '../../../components/feedback/LoadingState';
 import { useServices } from '../../../context/ServicesContext';
 import { findRecord } from '../../../db/recordRows';
 import { foods } from '../../../db/schema/records';
-import { calculateNutrients, createEntryLoggable, type Amount } from '../../../domain/amounts';
+import {
+  calculateNutrients,
+  createEntryLoggable,
+  toBasisQuantity,
+  type Amount,
+} from '../../../domain/amounts';
 import type { DiaryEntry } from '../../../domain/records/diaryEntry';
 import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
 import { updateEntries } from '../../../services/diary/editEntries';
@@ -24,8 +29,11 @@ export function EditEntryStep({ entry, ...props }: StepProps & { entry: DiaryEnt
   const loggable = createEntryLoggable(entry, food);
 
   async function saveEntry(amount: Amount) {
-    const changes = { ...props.destination, ...amount, ...calculateNutrients(loggable, amount) };
-    finishUpdate(await updateEntries(services, [entry], changes));
+    // Scaling there and back would add a rounding error to an unchanged amount.
+    const isResized = toBasisQuantity(amount) !== toBasisQuantity(entry);
+    const nutrients = isResized ? calculateNutrients(loggable, amount) : {};
+    const changes = { ...props.destination, ...amount, ...nutrients };
+    finishUpdate(await updateEntries(services, [entry], changes), entry.date);
   }
 
   return (

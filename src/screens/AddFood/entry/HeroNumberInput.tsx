@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 
 import { Column, Row } from '../../../components/base/Stack';
 import { Text } from '../../../components/base/Text';
+import { selectFocusedText } from '../../../components/form/selectFocusedText';
 import { FieldError } from '../../../components/form/TextField';
 import { fontFamilies, radii } from '../../../theme/tokens';
 import { useColors } from '../../../theme/useColors';
@@ -48,6 +49,7 @@ export function HeroNumberInput({
           allowFontScaling={false}
           autoFocus
           selectTextOnFocus
+          onFocus={() => selectFocusedText(value)}
           style={[styles.input, { width }]}
         />
         <Text variant="section" color="textSecondary" numberOfLines={2} style={styles.suffix}>

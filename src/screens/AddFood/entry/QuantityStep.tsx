@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 
 import { IconButton } from '../../../components/base/IconButton';
 import { LoadingState } from '../../../components/feedback/LoadingState';
@@ -45,9 +46,15 @@ interface QuantityStepProps extends StepProps {
   item: LogItem;
   /** Defaults to the amount that `item` was last logged in. */
   amount: Amount | undefined;
+  onFoodDeleted: () => void;
 }
 
-export function QuantityStep({ item: pickedItem, amount, ...props }: QuantityStepProps) {
+export function QuantityStep({
+  item: pickedItem,
+  amount,
+  onFoodDeleted,
+  ...props
+}: QuantityStepProps) {
   const services = useServices();
   const { finishAddition } = useFinishLogging();
   // The food is read again because the user can edit it or make it a favourite from this step.
@@ -64,9 +71,18 @@ export function QuantityStep({ item: pickedItem, amount, ...props }: QuantitySte
       return itemAmount ? { ...itemAmount, isSaved: food !== null } : null;
     },
   });
+  const isSaved = current?.isSaved ?? false;
+
+  // Logging a deleted food would save it again, so the step ends with the food.
+  const wasSavedRef = useRef(false);
+  useEffect(() => {
+    if (wasSavedRef.current && !isSaved) onFoodDeleted();
+    wasSavedRef.current = isSaved;
+  }, [isSaved, onFoodDeleted]);
+
   if (!current) return <LoadingState />;
 
-  const { item, isSaved } = current;
+  const { item } = current;
   const loggable = createItemLoggable(item);
   const food = item.kind === 'recipe' ? null : item.food;
   return (

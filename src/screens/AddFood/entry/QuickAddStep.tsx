@@ -1,17 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
-import { z } from 'zod';
 
 import { Column, Row } from '../../../components/base/Stack';
 import { Caption, Heading } from '../../../components/base/Text';
-import {
-  createNumberSchema,
-  createOptionalNumberSchema,
-  createOptionalTextSchema,
-} from '../../../components/form/fieldSchemas';
 import { FormField, NumberField } from '../../../components/form/FormField';
 import { useServices } from '../../../context/ServicesContext';
-import { MAX_QUICK_ADD_GRAMS, MAX_QUICK_ADD_KCAL } from '../../../domain/limits';
 import { MACROS } from '../../../domain/nutrition';
 import type { DiaryEntry } from '../../../domain/records/diaryEntry';
 import { useAction } from '../../../hooks/useAction';
@@ -23,21 +16,12 @@ import { useFinishLogging } from '../useFinishLogging';
 import { EntryLayout } from './EntryLayout';
 import { DayPreview } from './EntryPreview';
 import { HeroNumberInput } from './HeroNumberInput';
-
-const kcalSchema = createNumberSchema({ max: MAX_QUICK_ADD_KCAL });
-const gramsSchema = createOptionalNumberSchema({ max: MAX_QUICK_ADD_GRAMS });
-
-const formSchema = z.object({
-  kcal: kcalSchema,
-  protein: gramsSchema,
-  carbs: gramsSchema,
-  fat: gramsSchema,
-  name: createOptionalTextSchema().transform((name) => name ?? getText('quickAdd.title')),
-});
+import { createQuickAddSchema } from './quickAddSchema';
 
 export function QuickAddStep({ entry, ...props }: StepProps & { entry: DiaryEntry | null }) {
   const services = useServices();
   const { finishAddition, finishUpdate } = useFinishLogging();
+  const formSchema = createQuickAddSchema(entry);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
@@ -52,9 +36,12 @@ export function QuickAddStep({ entry, ...props }: StepProps & { entry: DiaryEntr
 
   const saveAction = useAction<[]>(
     handleSubmit(async (values) => {
-      if (entry)
-        finishUpdate(await updateEntries(services, [entry], { ...values, ...props.destination }));
-      else finishAddition(await addQuickEntry(services, values, props.destination));
+      if (entry) {
+        const changes = { ...values, ...props.destination };
+        finishUpdate(await updateEntries(services, [entry], changes), entry.date);
+      } else {
+        finishAddition(await addQuickEntry(services, values, props.destination));
+      }
     }),
   );
 
@@ -81,7 +68,7 @@ export function QuickAddStep({ entry, ...props }: StepProps & { entry: DiaryEntr
         onSubmit={saveAction.run}
       />
       <DayPreview
-        kcal={kcalSchema.safeParse(kcalField.value).data ?? 0}
+        kcal={formSchema.shape.kcal.safeParse(kcalField.value).data ?? 0}
         date={props.destination.date}
         entry={entry}
       />

@@ -60,7 +60,7 @@ function filterByRange<Item extends { date: LocalDate }>(items: readonly Item[],
   return items.filter(({ date }) => date >= range.startDate && date <= range.endDate);
 }
 
-function isCompleteDay({ kcal, isIncomplete }: DailyIntake): boolean {
+export function isCompleteDay({ kcal, isIncomplete }: DailyIntake): boolean {
   return kcal >= MIN_COMPLETE_DAY_KCAL && !isIncomplete;
 }
 

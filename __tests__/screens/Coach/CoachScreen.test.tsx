@@ -42,6 +42,13 @@ describe('the Coach tab', () => {
     expect(screen.getByText('Enough data')).toBeOnTheScreen();
   });
 
+  it('stops asking for a day once today is complete', async () => {
+    const services = await openCoachTab(13);
+    await act(() => storeRecords(services, 'diaryEntry', [buildEntry({ kcal: 800 })]));
+    expect(await screen.findByText('Today’s food counts from tomorrow morning.')).toBeOnTheScreen();
+    expect(screen.queryByText('Log 1 more full day.')).toBeNull();
+  });
+
   it('applies an accepted suggestion', async () => {
     await openCoachTab(21, 2000, { store: 'pro' });
     await screen.findByText('440 kcal less a day, to lose 0.4 kg a week.');
@@ -58,7 +65,7 @@ describe('the Coach tab', () => {
   });
 
   it.each([
-    ['on target', 2440, 'You’re on target'],
+    ['on target', 2440, 'Your target still fits'],
     ['at the floor', 1500, /never suggests less than 1,200 kcal/],
     ['estimated implausibly low', 900, /far from what’s usual for your size/],
   ])('says when the user is %s', async (_, kcal, expectedText) => {

@@ -17,9 +17,7 @@ export function CoachScreen() {
         <>
           <EstimateCard overview={overview} />
           <AdviceCard overview={overview} />
-          {overview.estimate.confidence === 'low' && (
-            <MissingDataCard estimate={overview.estimate} />
-          )}
+          {overview.estimate.confidence === 'low' && <MissingDataCard overview={overview} />}
           {overview.lowDays.length > 0 && <LowDaysCard days={overview.lowDays} />}
           <CoverageCard estimate={overview.estimate} />
         </>

@@ -80,7 +80,10 @@ export function CoverageCard({ estimate }: { estimate: ExpenditureEstimate }) {
       />
       {!hasEnoughData && (
         <Caption>
-          {getText('coach.coverage.rule', { kcal: formatKcal(MIN_COMPLETE_DAY_KCAL) })}
+          {getText('coach.coverage.rule', {
+            kcal: formatKcal(MIN_COMPLETE_DAY_KCAL),
+            windowDays: WINDOW_DAYS,
+          })}
         </Caption>
       )}
       {!isFromToday && <Caption>{getText('coach.coverage.fixedRule')}</Caption>}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '../../components/base/Card';
@@ -27,11 +28,14 @@ function describeEstimate({ estimate, formulaKcal }: CoachOverview) {
   };
 }
 
+/** `useWeeklyEstimates` renders its caller on each focus change, when `history` is the same. */
+const MemoizedExpenditureChart = memo(ExpenditureChart);
+
 /** Loads after the rest of the screen, in a space that is reserved when a chart is certain. */
 function HistoryChart({ hasCurrentEstimate }: { hasCurrentEstimate: boolean }) {
   const history = useWeeklyEstimates();
   if (history?.some((estimate) => estimate.confidence === 'ok')) {
-    return <ExpenditureChart history={history} />;
+    return <MemoizedExpenditureChart history={history} />;
   }
   return hasCurrentEstimate ? <View style={{ height: CHART_HEIGHT }} /> : null;
 }

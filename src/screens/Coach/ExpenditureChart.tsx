@@ -32,6 +32,12 @@ function listRuns(history: readonly ExpenditureEstimate[]): Week[][] {
   return runs;
 }
 
+function formatWeek(estimate: ExpenditureEstimate | undefined): string {
+  if (!estimate) return '';
+  const date = formatDate(getWeekStart(estimate.calculatedOn), 'dayMonth');
+  return getText('coach.history.week', { date });
+}
+
 function formatExpenditure(estimate: ExpenditureEstimate | undefined): string {
   if (estimate?.confidence !== 'ok') return getText('coach.history.noEstimate');
   return appendUnit(formatEstimate(estimate.expenditureKcal), 'kcal');
@@ -46,9 +52,7 @@ export function ExpenditureChart({ history }: { history: readonly ExpenditureEst
 
   function describePoint(index: number): string {
     const estimate = history[index];
-    if (!estimate) return '';
-    const date = formatDate(getWeekStart(estimate.calculatedOn), 'dayMonth');
-    return joinDetails(getText('coach.history.week', { date }), formatExpenditure(estimate));
+    return joinDetails(formatWeek(estimate), formatExpenditure(estimate));
   }
 
   function renderMarks({ x, y }: ChartScales) {
@@ -97,7 +101,7 @@ export function ExpenditureChart({ history }: { history: readonly ExpenditureEst
         MAX_TICK_COUNT,
       )}
       indexLabels={[
-        { index: 0, label: getText('coach.history.first', { count: weekCount }), align: 'start' },
+        { index: 0, label: formatWeek(history[0]), align: 'start' },
         { index: weekCount - 1, label: getText('coach.history.last'), align: 'end' },
       ]}
       describePoint={describePoint}

@@ -15,7 +15,7 @@ import { useColors } from '../../theme/useColors';
 
 const CHART_HEIGHT = 216;
 const MIN_AXIS_SPAN_KG = 1;
-const MAX_DAYS_WITH_LARGE_DOTS = 31;
+const MAX_LARGE_DOT_COUNT = 31;
 const GRADIENT_ID = 'weightTrendFill';
 
 function listChartDays({ weighIns, range }: WeightOverview) {
@@ -80,7 +80,7 @@ export function WeightChart({ overview, unit }: { overview: WeightOverview; unit
         <DotsMark
           testID="weigh-in-dots"
           positions={samples.map(({ index, kg }) => [x(index), y(convertWeight(kg))])}
-          radius={days.length > MAX_DAYS_WITH_LARGE_DOTS ? 1.8 : 2.8}
+          radius={samples.length > MAX_LARGE_DOT_COUNT ? 1.8 : 2.8}
           color={colors.textSecondary}
           opacity={0.6}
         />

@@ -1,6 +1,11 @@
 import type { Connection } from '../../db/database';
 import { parseLocalDate, type LocalDate } from '../../domain/dates';
-import { listLowDays, type DailyIntake, type ExpenditureEstimate } from '../../domain/expenditure';
+import {
+  isCompleteDay,
+  listLowDays,
+  type DailyIntake,
+  type ExpenditureEstimate,
+} from '../../domain/expenditure';
 import type { Targets } from '../../domain/records/targetSet';
 import {
   countDaysLeft,
@@ -27,6 +32,8 @@ export interface CoachOverview {
   advice: CoachAdvice;
   /** Days in the estimate's window that the user should review. */
   lowDays: DailyIntake[];
+  /** Today's intake is outside the estimate's window, and enters it tomorrow. */
+  isTodayComplete: boolean;
   /** False until `updateCoach` has stored this state. */
   isStored: boolean;
 }
@@ -70,6 +77,7 @@ export async function loadCoachOverview(
     currentTargets: targetSet,
     recommendation,
     advice: selectAdvice(evaluation, today),
+    isTodayComplete: inputs.dailyIntakes.some((day) => day.date === today && isCompleteDay(day)),
     isStored: evaluation.isStored,
     lowDays: listLowDays(estimate.calculatedOn, inputs.dailyIntakes).filter(
       (day) => !day.isReviewed,

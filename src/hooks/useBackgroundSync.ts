@@ -18,13 +18,13 @@ function useAccountRedirect(): void {
   const state = useLocalValue(SYNC_STATE);
   const isEnabled = state !== undefined && isSyncEnabled(state);
   const isOwnerChoiceOpen = !!state?.session && state.session.userId !== state.owner?.userId;
-  const shouldOpenAccount =
-    isOwnerChoiceOpen ||
-    (isEnabled && (state.isFirstRestore ? isOnboarded === false : state.heldProfile !== null));
+  const isSetupOpen =
+    isEnabled && (state.isFirstRestore ? isOnboarded === false : state.heldProfile !== null);
 
+  // Both are dependencies: "replace" goes straight from one to the other, and resets the navigator.
   useEffect(() => {
-    if (shouldOpenAccount) navigationRef.navigate('Account');
-  }, [shouldOpenAccount]);
+    if (isOwnerChoiceOpen || isSetupOpen) navigationRef.navigate('Account');
+  }, [isOwnerChoiceOpen, isSetupOpen]);
 }
 
 /** Keeps sync running for as long as the calling component is mounted. Call it beside the navigator. */

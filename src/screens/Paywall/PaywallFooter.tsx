@@ -84,7 +84,7 @@ export function PaywallFooter({ paywall }: { paywall: Paywall }) {
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
-  terms: { columnGap: spacing.xs, marginBottom: -spacing.md },
+  terms: { columnGap: spacing.md, marginBottom: -spacing.md },
   link: {
     minHeight: MIN_TOUCH_TARGET,
     minWidth: MIN_TOUCH_TARGET,

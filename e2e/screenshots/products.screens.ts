@@ -21,6 +21,9 @@ test('scanner', async ({ page }) => {
   await captureScreen(page, 'scanner-ready');
   await scanCode(page, 'https://example.com');
   await captureScreen(page, 'scanner-foreign-qr');
+  await scanCode(page, '00000000');
+  await expect(page.getByText(/couldn’t be read/)).toBeVisible();
+  await captureScreen(page, 'scanner-unreadable');
   await clickButton(page, 'Type the barcode');
   await fillFields(page, { Barcode: '12' });
   await clickButton(page, 'Look up');
@@ -99,11 +102,37 @@ test('product search', async ({ page }) => {
   await captureScreen(page, 'product-search-empty');
 });
 
-for (const products of ['slow', 'unavailable'] as const) {
+test('offline', async ({ page }) => {
+  await openApp(page, { sample: 'onboarded', offline: true });
+  await openScanner(page);
+  await scanCode(page, SAMPLE_BARCODES.unknown);
+  await page.getByRole('heading', { name: 'New food' }).waitFor();
+  await captureScreen(page, 'food-editor-offline');
+  await clickButton(page, 'Back');
+
+  await clickButton(page, 'Search foods');
+  await searchProducts(page, 'marmalade');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'product-search-offline');
+});
+
+test('food picker', async ({ page }) => {
+  await openApp(page, { sample: 'weeks12' });
+  await page.getByRole('tab', { name: 'Recipes' }).click();
+  await page.getByRole('button', { name: 'New recipe' }).click();
+  await page.getByRole('button', { name: 'Add ingredient' }).click();
+  await expect(page.getByText('Recent', { exact: true })).toBeVisible();
+  await captureScreen(page, 'food-picker-recent');
+  await page.getByRole('searchbox').fill('rice');
+  await expect(page.getByText('More matches')).toBeVisible();
+  await captureScreen(page, 'food-picker-search');
+});
+
+for (const products of ['slow', 'unavailable', 'rate_limited'] as const) {
   test(`product search with products=${products}`, async ({ page }) => {
     await openApp(page, { sample: 'onboarded', products });
     await clickButton(page, 'Search foods');
     await searchProducts(page, 'marmalade');
-    await captureScreen(page, `product-search-${products}`);
+    await captureScreen(page, `product-search-${products.replace('_', '-')}`);
   });
 }

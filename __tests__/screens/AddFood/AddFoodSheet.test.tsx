@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import { openQuantitySheet, useAddFoodStore } from '../../../src/stores/addFoodStore';
 import { buildEntry, buildFood, buildRecipe } from '../../support/builders';
@@ -117,6 +118,19 @@ describe('the food list', () => {
     await pressButton('Take back Zorble granola');
     await screen.findByRole('button', { name: 'Add Zorble granola' });
     expect(await readEntries()).toEqual([]);
+  });
+
+  it('loads the rest of My Foods at the end of the first page', async () => {
+    await renderDiary({ food: Array.from({ length: 60 }, () => buildFood()) });
+    await pressButton('Search foods');
+    fireEvent.press(await screen.findByRole('tab', { name: 'My Foods' }));
+    await screen.findAllByText('Lentil stew');
+    const getList = () => screen.UNSAFE_getByType(FlatList);
+    expect(getList().props.data).toHaveLength(50);
+
+    fireEvent(getList(), 'endReached');
+
+    await waitFor(() => expect(getList().props.data).toHaveLength(60));
   });
 
   it('offers to add a food again in another amount', async () => {

@@ -40,7 +40,11 @@ export function BrowseStep({ state, focusesSearch, onStep, ...props }: BrowseSte
         {search.isBlank && <Shortcuts destination={props.destination} onStep={onStep} />}
       </Column>
       {search.isBlank && <BrowseTabBar tab={state.tab} onChange={state.setTab} />}
-      {search.isBlank ? <TabContent {...listProps} /> : <SearchResults {...listProps} />}
+      {search.isBlank ? (
+        <TabContent key={state.tab} {...listProps} />
+      ) : (
+        <SearchResults {...listProps} />
+      )}
     </Column>
   );
 }

@@ -80,9 +80,10 @@ function getRowKey(row: ItemListRow): string {
 interface ItemListProps extends BrowseListProps {
   rows: ItemListRow[];
   emptyState?: ReactElement;
+  onEndReached?: () => void;
 }
 
-export function ItemList({ rows, emptyState, ...props }: ItemListProps) {
+export function ItemList({ rows, emptyState, onEndReached, ...props }: ItemListProps) {
   return (
     <>
       <BottomSheetFlatList
@@ -93,6 +94,7 @@ export function ItemList({ rows, emptyState, ...props }: ItemListProps) {
         }
         ListEmptyComponent={emptyState}
         ListFooterComponent={rows.some(isProductRow) ? <OpenFoodFactsCredit /> : null}
+        onEndReached={onEndReached}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
       />

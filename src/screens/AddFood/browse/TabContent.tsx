@@ -46,7 +46,7 @@ function EmptyTab({ tab }: { tab: BrowseTab }) {
 
 export function TabContent(props: BrowseListProps) {
   const { tab } = props.state;
-  const rows = useTabRows(tab, props.destination.meal);
+  const { rows, loadNextPage } = useTabRows(tab, props.destination.meal);
   const isPro = useIsPro();
 
   if (tab === 'pantry' && !isPro) {
@@ -59,5 +59,12 @@ export function TabContent(props: BrowseListProps) {
     return <ItemList {...props} rows={[]} emptyState={lockedState} />;
   }
   if (!rows) return <LoadingState />;
-  return <ItemList {...props} rows={rows} emptyState={<EmptyTab tab={tab} />} />;
+  return (
+    <ItemList
+      {...props}
+      rows={rows}
+      emptyState={<EmptyTab tab={tab} />}
+      onEndReached={loadNextPage}
+    />
+  );
 }

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import type { Connection } from '../../../db/database';
 import { listFavouriteFoods, listOwnFoods } from '../../../db/repositories/foods';
 import { listStockedFoods } from '../../../db/repositories/pantryItems';
@@ -15,6 +17,8 @@ import {
 } from '../../../services/diary/itemLists';
 import { createSection, type ItemListRow } from './ItemList';
 import type { BrowseTab } from './useBrowseState';
+
+const PAGE_SIZE = 50;
 
 async function listItems(
   connection: Connection,
@@ -40,14 +44,24 @@ async function listRecentRows(connection: Connection, meal: Meal): Promise<ItemL
   ];
 }
 
-export function useTabRows(tab: BrowseTab, meal: Meal): ItemListRow[] | undefined {
-  return useDatabaseQuery({
-    key: ['addFoodTab', tab, meal],
+/** Lists grow by pages, because finding the last amounts of 2,000 foods delays the first row. */
+export function useTabRows(tab: BrowseTab, meal: Meal) {
+  const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
+  const rows = useDatabaseQuery({
+    key: ['addFoodTab', tab, meal, rowLimit],
     // New entries do not refresh the list, so rows stay where they are while the user taps them.
     tables: tab === 'pantry' ? [foods, pantryItems] : [foods, recipes],
-    read: async (connection) =>
-      tab === 'recents'
-        ? listRecentRows(connection, meal)
-        : attachLastAmounts(connection, await listItems(connection, tab)),
+    keepsPreviousResult: true,
+    async read(connection): Promise<ItemListRow[]> {
+      if (tab === 'recents') return listRecentRows(connection, meal);
+      const items = await listItems(connection, tab);
+      return attachLastAmounts(connection, items.slice(0, rowLimit));
+    },
   });
+
+  function loadNextPage(): void {
+    if (rows?.length === rowLimit) setRowLimit(rowLimit + PAGE_SIZE);
+  }
+
+  return { rows, loadNextPage };
 }

@@ -32,10 +32,8 @@ function listRuns(history: readonly ExpenditureEstimate[]): Week[][] {
   return runs;
 }
 
-function formatWeek(estimate: ExpenditureEstimate | undefined): string {
-  if (!estimate) return '';
-  const date = formatDate(getWeekStart(estimate.calculatedOn), 'dayMonth');
-  return getText('coach.history.week', { date });
+function formatWeekStart(estimate: ExpenditureEstimate | undefined): string {
+  return estimate ? formatDate(getWeekStart(estimate.calculatedOn), 'dayMonth') : '';
 }
 
 function formatExpenditure(estimate: ExpenditureEstimate | undefined): string {
@@ -52,7 +50,10 @@ export function ExpenditureChart({ history }: { history: readonly ExpenditureEst
 
   function describePoint(index: number): string {
     const estimate = history[index];
-    return joinDetails(formatWeek(estimate), formatExpenditure(estimate));
+    return joinDetails(
+      getText('coach.history.week', { date: formatWeekStart(estimate) }),
+      formatExpenditure(estimate),
+    );
   }
 
   function renderMarks({ x, y }: ChartScales) {
@@ -101,7 +102,7 @@ export function ExpenditureChart({ history }: { history: readonly ExpenditureEst
         MAX_TICK_COUNT,
       )}
       indexLabels={[
-        { index: 0, label: formatWeek(history[0]), align: 'start' },
+        { index: 0, label: formatWeekStart(history[0]), align: 'start' },
         { index: weekCount - 1, label: getText('coach.history.last'), align: 'end' },
       ]}
       describePoint={describePoint}

@@ -13,7 +13,7 @@ export function MissingDataCard({ overview }: { overview: CoachOverview }) {
   const openDiary = useOpenDiary();
   const requirements = [
     {
-      textKey: 'coach.missing.days' as const,
+      textKey: `coach.missing.${isTodayComplete ? 'daysAfterToday' : 'days'}` as const,
       count: MIN_COMPLETE_DAY_COUNT - estimate.completeDates.length - (isTodayComplete ? 1 : 0),
       button: {
         title: getText('coach.missing.logFood'),

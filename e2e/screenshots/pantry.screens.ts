@@ -69,6 +69,18 @@ test('compare', async ({ page }) => {
   await captureScreen(page, 'compare-zero-kcal');
 });
 
+test('compare with hits that lack nutrients', async ({ page }) => {
+  await openApp(page, { sample: 'onboarded', store: 'pro' });
+  await openCompare(page);
+  await scanProduct(page, SAMPLE_BARCODES.oatDrink);
+  await page
+    .getByText(/Tap to load nutrition/)
+    .first()
+    .waitFor();
+  await page.getByRole('link', { name: /Open Food Facts/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'compare-incomplete-hits');
+});
+
 test('swap', async ({ page }) => {
   await openApp(page, { sample: 'week1', store: 'pro' });
   await openRecipe(page, 'Chicken burrito');

@@ -88,6 +88,20 @@ describe('swapping an ingredient', () => {
     expect(await screen.findByRole('radio', { name: /Strained yoghurt/ })).toBeOnTheScreen();
   });
 
+  it('reads a product whose search hit lacks nutrients when it is pressed', async () => {
+    const hits = [{ barcode: SAMPLE_BARCODES.skyr, name: 'Natural skyr yoghurt' }];
+    jest
+      .spyOn(services.openFoodFacts, 'searchCategory')
+      .mockResolvedValue({ status: 'ok', hits, hasNextPage: false });
+    await openSwap(YOGHURT);
+
+    await pressButton(/Natural skyr yoghurt/);
+
+    expect(await screen.findByRole('radio', { name: /Natural skyr/ })).toBeChecked();
+    expect(screen.getByLabelText('kcal per 100 g: 120 against 63')).toBeOnTheScreen();
+    expect(screen.queryByText('Tap to load nutrition')).toBeNull();
+  });
+
   it('shows a dash for the protein per 100 kcal of a food without energy', async () => {
     await openSwap({ name: 'Zzyzx', grams: 100, kcal: 0, protein: 0, carbs: 0, fat: 0 });
 

@@ -41,6 +41,9 @@ describe('built-in foods', () => {
     ['Lean beef mince', [21.5, 0, 5], /beef mince/i],
     ['Oat drink', [1, 6.7, 1.5], /^(?!.*canned).*(almond|coconut|rice|soya?) ?milk/i],
     ['Rice', [7, 80, 0.7], /rice.*(dry|raw|uncooked)/i],
+    ['Chocolate corn cakes', [7, 72, 14], /(corn|rice) cake/i],
+    ['Oatcakes', [11, 58, 18], /cracker/i],
+    ['Cheese spread', [12, 6, 16], /^(?!.*ham).*(cheese|brie|ricotta|feta|mozzarella)/i],
   ])('for the uncategorised "%s" %j all match %s', async (name, macros, pattern) => {
     const names = await listNames(buildComparedFood(name, macros));
 
@@ -56,8 +59,12 @@ describe('built-in foods', () => {
     expect(await listNames(product)).toContain('Peanut butter, crunchy');
   });
 
-  it('are not found by a vague word alone', async () => {
-    expect(await listNames(buildComparedFood('Flat white', [2.5, 3.6, 2.4]))).toEqual([]);
+  it.each<[string, MacrosPer100]>([
+    ['Flat white', [2.5, 3.6, 2.4]],
+    ['Pizza dough', [8, 40, 6]],
+    ['Chocolate rice cakes', [7, 66, 20]],
+  ])('are not found for "%s" by one shared word', async (name, macros) => {
+    expect(await listNames(buildComparedFood(name, macros))).toEqual([]);
   });
 
   it('are replaced by the copy that the user has edited', async () => {

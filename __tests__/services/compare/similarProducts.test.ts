@@ -19,11 +19,15 @@ function buildHit(barcode: string, name: string, macros: MacrosPer100): Product 
   return { barcode, name, basis: 'g', kcal100, protein100, carbs100, fat100 };
 }
 
-async function listNames(subject: ComparedFood, hits: Product[]): Promise<string[]> {
+async function searchWithHits(subject: ComparedFood, hits: Product[]) {
   searchCategory.mockResolvedValue({ status: 'ok', hits, hasNextPage: false });
   const result = await searchSimilarProducts(services, subject);
   if (result.status !== 'ok') throw new Error(`The search failed with reason=${result.reason}`);
-  return result.foods.map(({ name }) => name);
+  return result;
+}
+
+async function listNames(subject: ComparedFood, hits: Product[]): Promise<string[]> {
+  return (await searchWithHits(subject, hits)).foods.map(({ name }) => name);
 }
 
 beforeEach(async () => {
@@ -87,5 +91,42 @@ describe('searchSimilarProducts', () => {
 
     await expect(searchSimilarProducts(services, YOGHURT)).rejects.toThrow(ProRequiredError);
     expect(searchCategory).not.toHaveBeenCalled();
+  });
+});
+
+describe('hits without nutrients', () => {
+  const PRODUCT = { ...YOGHURT, barcode: '20000004' };
+  const FAGE_HIT = { barcode: '20000028', name: 'Total 0%' };
+  const YAOURT_HIT = { barcode: '20000035', name: 'Yaourt grec nature' };
+
+  it("in a product's own category are offered, closest name first", async () => {
+    const { incompleteHits } = await searchWithHits(PRODUCT, [FAGE_HIT, SKYR_HIT, YAOURT_HIT]);
+
+    expect(incompleteHits).toEqual([YAOURT_HIT, FAGE_HIT]);
+  });
+
+  it('need a matching name for a food without a barcode', async () => {
+    const { incompleteHits } = await searchWithHits(YOGHURT, [FAGE_HIT, YAOURT_HIT]);
+
+    expect(incompleteHits).toEqual([YAOURT_HIT]);
+  });
+
+  it('omit the compared product', async () => {
+    const hit = { barcode: PRODUCT.barcode, name: PRODUCT.name };
+
+    expect((await searchWithHits(PRODUCT, [hit])).incompleteHits).toEqual([]);
+  });
+
+  it('fill the list to 8 products without a product read', async () => {
+    const readProduct = jest.spyOn(services.openFoodFacts, 'readProduct');
+    const hits = Array.from({ length: 99 }, (_, index) => ({
+      ...FAGE_HIT,
+      barcode: String(30_000_000 + index),
+    }));
+
+    const { incompleteHits } = await searchWithHits(PRODUCT, [...hits, SKYR_HIT]);
+
+    expect(incompleteHits).toEqual(hits.slice(0, 7));
+    expect(readProduct).not.toHaveBeenCalled();
   });
 });

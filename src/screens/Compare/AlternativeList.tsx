@@ -8,10 +8,12 @@ import { Column, Row } from '../../components/base/Stack';
 import { Caption, Heading, Text } from '../../components/base/Text';
 import { Notice } from '../../components/feedback/Notice';
 import { FoodRow } from '../../components/food/FoodRow';
+import { ProductHitRows } from '../../components/food/ProductHitRows';
 import { SectionLabel } from '../../components/layout/SectionLabel';
 import { calculateProteinPer100Kcal } from '../../domain/comparison';
 import type { Basis } from '../../domain/records/fields';
 import type { Food } from '../../domain/records/food';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatKcalPer100, joinDetails } from '../../localization/formatAmounts';
 import { formatGrams, formatKcal } from '../../localization/formatNumbers';
 import { getText } from '../../localization/text';
@@ -21,6 +23,7 @@ import type { Alternatives } from './useAlternatives';
 interface AlternativeListProps {
   alternatives: Alternatives;
   subjectBasis: Basis;
+  onPickFood: (food: Food) => void;
   onSearch: () => void;
 }
 
@@ -35,13 +38,16 @@ function formatDetails(food: Food, subjectBasis: Basis): string {
 function SearchStatus({ alternatives }: { alternatives: Alternatives }) {
   const styles = useStyles();
   const { primary } = useColors();
-  const { isSearching, searchFailure, retrySearch, localFoods, products } = alternatives;
+  const { isSearching, searchFailure, retrySearch, localFoods, products, incompleteHits } =
+    alternatives;
 
   if (isSearching) {
     return (
       <Row gap="sm" style={styles.status}>
         <ActivityIndicator color={primary} aria-label={getText('common.loading')} />
-        <Caption>{getText('openFoodFacts.searching')}</Caption>
+        <Column isFlexible>
+          <Caption>{getText('openFoodFacts.searching')}</Caption>
+        </Column>
       </Row>
     );
   }
@@ -57,7 +63,7 @@ function SearchStatus({ alternatives }: { alternatives: Alternatives }) {
       </View>
     );
   }
-  if (localFoods.length + products.length > 0) return null;
+  if (localFoods.length + products.length + incompleteHits.length > 0) return null;
   return (
     <Text color="textSecondary" style={styles.status}>
       {getText('compare.noSimilarFoods')}
@@ -67,11 +73,17 @@ function SearchStatus({ alternatives }: { alternatives: Alternatives }) {
 
 export function AlternativeList(props: AlternativeListProps) {
   const styles = useStyles();
-  const { localFoods, products, selectedFood, chooseFood } = props.alternatives;
+  const { localFoods, products, incompleteHits, selectedFood, chooseFood } = props.alternatives;
+  const isLargeText = useIsLargeText();
   const hasFoods = localFoods.length + products.length > 0;
 
   function renderRow(food: Food) {
     const isSelected = food.id === selectedFood?.id;
+    const proteinDensity = (
+      <Text variant="bodyStrong" isTabular>
+        {formatGrams(calculateProteinPer100Kcal(food), 1)}
+      </Text>
+    );
     return (
       <FoodRow
         key={food.id}
@@ -79,12 +91,15 @@ export function AlternativeList(props: AlternativeListProps) {
         aria-checked={isSelected}
         name={food.name}
         badge={food.brand ? <Caption numberOfLines={1}>{food.brand}</Caption> : null}
-        details={formatDetails(food, props.subjectBasis)}
+        details={
+          <>
+            <Caption>{formatDetails(food, props.subjectBasis)}</Caption>
+            {isLargeText && proteinDensity}
+          </>
+        }
         trailing={
           <Row gap="sm">
-            <Text variant="bodyStrong" isTabular>
-              {formatGrams(calculateProteinPer100Kcal(food), 1)}
-            </Text>
+            {!isLargeText && proteinDensity}
             <RadioIcon isSelected={isSelected} />
           </Row>
         }
@@ -102,9 +117,12 @@ export function AlternativeList(props: AlternativeListProps) {
         </Row>
         <View role="radiogroup" aria-label={getText('compare.similarFoods')}>
           {localFoods.map(renderRow)}
-          {products.length > 0 && <SectionLabel>{getText('openFoodFacts.name')}</SectionLabel>}
+          {products.length + incompleteHits.length > 0 && (
+            <SectionLabel>{getText('openFoodFacts.name')}</SectionLabel>
+          )}
           {products.map(renderRow)}
         </View>
+        <ProductHitRows hits={incompleteHits} onPickFood={props.onPickFood} />
         <SearchStatus alternatives={props.alternatives} />
       </Column>
       <ListRow

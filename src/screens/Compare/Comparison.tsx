@@ -26,7 +26,7 @@ interface ComparisonProps {
 export function Comparison({ subject, renderFooter, ...cardProps }: ComparisonProps) {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const alternatives = useAlternatives(subject);
-  const { localFoods, products, selectedFood } = alternatives;
+  const { localFoods, products, incompleteHits, selectedFood } = alternatives;
   const selectedId = selectedFood?.id;
 
   // The card shows the selection. A screen that is covered by the scanner cannot scroll yet.
@@ -45,6 +45,8 @@ export function Comparison({ subject, renderFooter, ...cardProps }: ComparisonPr
   if (alternatives.isLocked) return <CompareLocked />;
   if (alternatives.isLoading) return <CompareLoading />;
 
+  const hasProducts =
+    incompleteHits.length > 0 || [subject, ...localFoods, ...products].some(isOpenFoodFactsProduct);
   const scanButton = (
     <IconButton
       icon="barcode-outline"
@@ -67,11 +69,10 @@ export function Comparison({ subject, renderFooter, ...cardProps }: ComparisonPr
       <AlternativeList
         alternatives={alternatives}
         subjectBasis={subject.basis}
+        onPickFood={addFood}
         onSearch={openSearch}
       />
-      {[subject, ...localFoods, ...products].some(isOpenFoodFactsProduct) && (
-        <OpenFoodFactsCredit />
-      )}
+      {hasProducts && <OpenFoodFactsCredit />}
     </Screen>
   );
 }

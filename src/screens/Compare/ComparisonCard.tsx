@@ -11,6 +11,7 @@ import { FoodTile } from '../../components/food/FoodTile';
 import { calculateProteinPer100Kcal, type ComparedFood } from '../../domain/comparison';
 import { formatGrams, formatNumber } from '../../localization/formatNumbers';
 import { getText } from '../../localization/text';
+import { COMPACT_FONT_SCALE_LIMIT } from '../../theme/tokens';
 import { MeasureRow } from './MeasureRow';
 
 interface SideProps {
@@ -30,7 +31,12 @@ function Side({ label, food, onChange }: SideProps) {
         <Caption>{label}</Caption>
         {onChange && <Icon name="chevron-down" size={13} color="textSecondary" />}
       </Row>
-      <Text variant="bodyStrong" align="center" numberOfLines={3}>
+      <Text
+        variant="bodyStrong"
+        align="center"
+        numberOfLines={3}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+      >
         {name}
       </Text>
       {food?.brand ? (

@@ -58,7 +58,7 @@ export function ProductComparison() {
   return (
     <Screen header={<ScreenHeader title={getText('compare.title')} />} footer={footer}>
       <EmptyState
-        icon="git-compare-outline"
+        icon="swap-horizontal-outline"
         title={getText('compare.emptyTitle')}
         message={getText('compare.emptyMessage')}
       />

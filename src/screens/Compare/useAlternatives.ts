@@ -37,9 +37,10 @@ export function useAlternatives(subject: ComparedFood) {
 
   const productResult = productQuery.isFetching ? undefined : productQuery.data;
   const localFoods = [...addedFoods, ...omitListed(localQuery.data ?? [], addedFoods)];
-  const products = omitListed(
-    productResult?.status === 'ok' ? productResult.foods : [],
-    localFoods,
+  const similarProducts = productResult?.status === 'ok' ? productResult : null;
+  const products = omitListed(similarProducts?.foods ?? [], localFoods);
+  const incompleteHits = (similarProducts?.incompleteHits ?? []).filter(
+    (hit) => !localFoods.some(({ barcode }) => barcode === hit.barcode),
   );
 
   return {
@@ -48,6 +49,7 @@ export function useAlternatives(subject: ComparedFood) {
     isLoading: localQuery.isPending,
     localFoods,
     products,
+    incompleteHits,
     isSearching: productQuery.isFetching,
     searchFailure: productResult?.status === 'failed' ? productResult.reason : null,
     retrySearch: () => void productQuery.refetch(),

@@ -6,16 +6,29 @@ import { matchGenericNames, sortMatches } from './matchNames';
 /** "Tuna chunks in spring water" overlaps little with "Tuna steak", but contains "Tuna". */
 const MIN_REFERENCE_COVERAGE = 55;
 
-/** By name and composition alone, an oat drink would be closest to porridge or to cow's milk. */
-const PLANT_MILK_NAME =
-  /\b(?:almond|cashew|coconut|oat|plant|rice|soya?)(?: based)? (?:drink|milks?$|milk alternative)/i;
-const PLANT_MILK_GROUP: FoodGroup = {
-  category: 'en:milk-substitutes',
-  kindName: 'plant based milk',
-};
+/**
+ * Compound names whose words suggest another kind of food: an oat drink would be closest to
+ * porridge, a chocolate rice cake to chocolate cake, and pizza dough to pizza.
+ */
+const COMPOUND_NAME_GROUPS: (FoodGroup & { pattern: RegExp })[] = [
+  {
+    pattern:
+      /\b(?:almond|cashew|coconut|oat|plant|rice|soya?)(?: based)? (?:drink|milks?$|milk alternative)/i,
+    category: 'en:milk-substitutes',
+    kindName: 'plant based milk',
+  },
+  { pattern: /\b(?:corn|rice) ?cakes?\b/i, category: 'en:snacks', kindName: 'rice cake' },
+  { pattern: /\boat ?cakes?\b/i, category: 'en:crackers', kindName: 'crackers' },
+  {
+    pattern: /\bpizza (?:base|crust|dough)s?\b/i,
+    category: 'en:pizza-dough',
+    kindName: 'pizza dough',
+  },
+  { pattern: /\bcheese spreads?\b/i, category: 'en:cheeses', kindName: 'cream cheese' },
+];
 
 export interface FoodGroup {
-  /** A category of the built-in table. */
+  /** An Open Food Facts tag. The built-in table uses the same tags. */
   category: string;
   /** The text that placed the food in `category`: its name, or the name of its own category. */
   kindName: string;
@@ -38,7 +51,10 @@ export function findFoodGroup(food: ComparedFood): FoodGroup | null {
   }
 
   const kindNames = hasCategory ? [getCategoryName(category), name] : [name];
-  if (kindNames.some((kindName) => PLANT_MILK_NAME.test(kindName))) return PLANT_MILK_GROUP;
+  const compoundGroup = COMPOUND_NAME_GROUPS.find(({ pattern }) =>
+    kindNames.some((kindName) => pattern.test(kindName)),
+  );
+  if (compoundGroup) return compoundGroup;
 
   const references = kindNames
     .flatMap((kindName) => matchGenericNames(kindName).map((match) => ({ ...match, kindName })))

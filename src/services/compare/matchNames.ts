@@ -22,16 +22,22 @@ export interface GenericMatch extends NameMatch {
   coverage: number;
 }
 
-export function matchNames(name: string, foods: readonly Food[]): NameMatch[] {
+/** Returns a function that gives the `nameOverlap` of another name with `name`. */
+export function createOverlapCalculator(name: string): (otherName: string) => number {
   const weights = [...calculateStemWeights(name)];
-  return foods.map((food) => {
-    const foodWeights = calculateStemWeights(food.name);
-    const nameOverlap = weights.reduce(
-      (sum, [stem, weight]) => sum + calculateStemOverlap(stem, weight, foodWeights.get(stem) ?? 0),
+  return (otherName) => {
+    const otherWeights = calculateStemWeights(otherName);
+    return weights.reduce(
+      (sum, [stem, weight]) =>
+        sum + calculateStemOverlap(stem, weight, otherWeights.get(stem) ?? 0),
       0,
     );
-    return { food, nameOverlap, prior: 0 };
-  });
+  };
+}
+
+export function matchNames(name: string, foods: readonly Food[]): NameMatch[] {
+  const calculateOverlap = createOverlapCalculator(name);
+  return foods.map((food) => ({ food, nameOverlap: calculateOverlap(food.name), prior: 0 }));
 }
 
 /** Returns the built-in foods whose name or synonyms overlap most with `name`. */

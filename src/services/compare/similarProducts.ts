@@ -10,17 +10,20 @@ import {
 } from '../../domain/similarity';
 import { requirePro } from '../billing/entitlement';
 import { allocateFoodId } from '../foods/allocateFoodId';
+import { getHeadStem } from '../foodSearch/stemWeights';
 import { convertProduct } from '../openFoodFacts/convertProduct';
 import type { FailedResult, Product } from '../openFoodFacts/results';
 import type { Services } from '../services';
 import { findFoodGroup } from './foodGroup';
-import { matchNames, sortMatches } from './matchNames';
+import { createOverlapCalculator, matchNames, sortMatches } from './matchNames';
 
 /** Of this many most similar hits, those with the most protein per 100 kcal are listed. */
 const MAX_CANDIDATE_COUNT = 20;
 const MAX_PRODUCT_COUNT = 8;
 
-export type SimilarProductsResult = { status: 'ok'; foods: Food[] } | FailedResult;
+/** `incompleteHits` fill the rest of the list. Each needs a product read for its nutrients. */
+export type SimilarProductsResult =
+  { status: 'ok'; foods: Food[]; incompleteHits: Product[] } | FailedResult;
 
 /** Omits hits whose nutrients are missing or implausible. */
 function selectProducts(subject: ComparedFood, category: string, hits: Product[]): Food[] {
@@ -33,6 +36,32 @@ function selectProducts(subject: ComparedFood, category: string, hits: Product[]
     .slice(0, MAX_CANDIDATE_COUNT)
     .map(({ food }) => food);
   return sortByProteinDensity(candidates).slice(0, MAX_PRODUCT_COUNT);
+}
+
+function lacksNutrients(hit: Product): boolean {
+  const lookup = convertProduct(hit);
+  return lookup.status === 'draft' && lookup.draft.reason !== 'implausible_values';
+}
+
+/**
+ * Most hits lack nutrients, so their composition cannot be compared. A product's own category is
+ * narrow enough without it; in any other category the name must match. Ties go by popularity.
+ */
+function selectIncompleteHits(subject: ComparedFood, category: string, hits: Product[]): Product[] {
+  const hasNarrowCategory = subject.barcode !== null && isSpecificCategory(subject.category);
+  const headStem = getHeadStem(subject.name);
+  const calculateOverlap = createOverlapCalculator(subject.name);
+  return hits
+    .filter((hit) => hit.barcode !== subject.barcode && lacksNutrients(hit))
+    .map((hit) => ({ hit, nameOverlap: calculateOverlap(hit.name ?? '') }))
+    .filter(
+      ({ hit, nameOverlap }) =>
+        hasNarrowCategory ||
+        isSameKindOverlap(nameOverlap) ||
+        (isSpecificCategory(category) && getHeadStem(hit.name ?? '') === headStem),
+    )
+    .sort((first, second) => second.nameOverlap - first.nameOverlap)
+    .map(({ hit }) => hit);
 }
 
 /** A saved food wins over the product, as it does after a scan. */
@@ -50,7 +79,7 @@ export async function searchSimilarProducts(
   const category = isSpecificCategory(subject.category)
     ? subject.category
     : (findFoodGroup(subject)?.category ?? subject.category);
-  if (category === null) return { status: 'ok', foods: [] };
+  if (category === null) return { status: 'ok', foods: [], incompleteHits: [] };
 
   const result = await services.openFoodFacts.searchCategory(category);
   if (result.status === 'failed') return result;
@@ -61,5 +90,12 @@ export async function searchSimilarProducts(
       foods.push(await resolveProduct(connection, product));
     }
   });
-  return { status: 'ok', foods: sortByProteinDensity(foods.filter(({ id }) => id !== subject.id)) };
+  return {
+    status: 'ok',
+    foods: sortByProteinDensity(foods.filter(({ id }) => id !== subject.id)),
+    incompleteHits: selectIncompleteHits(subject, category, result.hits).slice(
+      0,
+      MAX_PRODUCT_COUNT - foods.length,
+    ),
+  };
 }

@@ -6,6 +6,7 @@ import { scanCode } from './support/foods';
 import { openApp } from './support/openApp';
 import { openCompare, openPantry, scanProduct } from './support/pantry';
 import { openRecipe } from './support/recipes';
+import { swipeLeft } from './support/swipeLeft';
 
 test('logging a scanned pantry item takes it out of stock', async ({ page }) => {
   await openApp(page, { sample: 'onboarded', store: 'pro' });
@@ -58,4 +59,21 @@ test('a swap keeps the grams and changes the saved recipe', async ({ page }) => 
   await pressButton(page, 'Save');
 
   await expect(page.getByRole('button', { name: /^Overnight oats.*364 kcal/ })).toBeVisible();
+});
+
+test('a swipe removes a pantry item and Undo restores it', async ({ page }) => {
+  await openApp(page, { sample: 'onboarded', store: 'pro' });
+  await openPantry(page);
+  for (const barcode of [SAMPLE_BARCODES.oatDrink, SAMPLE_BARCODES.skyr]) {
+    await scanProduct(page, barcode);
+    await pressButton(page, 'Save');
+  }
+  const row = page.getByRole('button', { name: /Oat drink.*4 servings/ });
+
+  await swipeLeft(row);
+  await expect(row).toBeHidden();
+  await expect(page.getByRole('button', { name: /^Natural skyr/ })).toBeVisible();
+  await pressButton(page, 'Undo');
+
+  await expect(row).toBeVisible();
 });

@@ -9,6 +9,7 @@ import { fillFields } from './support/foods';
 import { openApp } from './support/openApp';
 import { openPantry, scanProduct } from './support/pantry';
 import { captureQrCode, openEstimate, openRecipe, scanContent, scanImage } from './support/recipes';
+import { swipeLeft } from './support/swipeLeft';
 
 const getTotals = (page: Page) => page.getByRole('group', { name: 'Per serving' });
 
@@ -68,6 +69,33 @@ test('acceptance 11: a recipe’s QR code imports it on a second device', async 
   await openRecipe(secondPage, 'Beef chilli');
   await expect(secondPage.getByRole('textbox', { name: /Cooked weight/ })).toHaveValue('1600');
   expect(await getTotals(secondPage).innerText()).toBe(expectedTotals);
+});
+
+test('an imported ingredient can be corrected and swapped', async ({ page }) => {
+  const yoghurt = { name: 'Greek yoghurt', grams: 200, kcal: 240, protein: 9, carbs: 10, fat: 18 };
+  const recipe = {
+    name: 'Tzatziki',
+    servings: 1,
+    cookedGrams: null,
+    isEstimate: false,
+    ingredients: [{ ...yoghurt, foodId: null }],
+  };
+  await openApp(page, { sample: 'onboarded', store: 'pro' });
+  await scanContent(page, { type: 'recipe', recipe });
+  await pressButton(page, 'Save');
+  await openRecipe(page, 'Tzatziki');
+
+  await pressButton(page, /^Greek yoghurt/);
+  await fillFields(page, { Name: 'Thick yoghurt', Calories: '250', Amount: '400' });
+  await pressButton(page, 'Done');
+  await expect(getTotals(page)).toContainText('500');
+
+  await pressButton(page, 'Swap Thick yoghurt');
+  await page.getByRole('radio', { name: /Strained yoghurt 0%/ }).click();
+  await pressButton(page, 'Use in recipe');
+  await pressButton(page, 'Save');
+
+  await expect(page.getByRole('button', { name: /^Tzatziki.*220.kcal/ })).toBeVisible();
 });
 
 for (const [title, recipe] of [
@@ -146,13 +174,8 @@ test('a swipe removes an ingredient and Undo restores it', async ({ page }) => {
   await openApp(page, { sample: 'week1' });
   await openRecipe(page, 'Beef chilli');
   const row = page.getByRole('button', { name: /^Olive oil/ });
-  await row.hover();
-  const { x, y, width, height } = (await row.boundingBox())!;
 
-  await page.mouse.move(x + width - 10, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x, y + height / 2, { steps: 12 });
-  await page.mouse.up();
+  await swipeLeft(row);
   await expect(row).toBeHidden();
   await pressButton(page, 'Undo');
 

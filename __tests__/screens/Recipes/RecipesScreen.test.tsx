@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { StoreMode } from '../../../dev/standIns/fakeStore';
+import { SAMPLE_BARCODES } from '../../../dev/standIns/sampleProducts';
 import { navigationRef } from '../../../src/navigation/navigationRef';
 import { refreshEntitlement } from '../../../src/services/billing/entitlement';
 import { buildFood, buildPantryItem, buildRecipe } from '../../support/builders';
@@ -35,6 +36,17 @@ it('deletes the last recipe and restores it with Undo', async () => {
   await pressButton('Undo');
 
   expect(await screen.findByText('Dal')).toBeOnTheScreen();
+});
+
+it('opens the Quantity step for a scanned food barcode', async () => {
+  const { camera } = await openRecipes();
+  await pressButton('Scan a QR code or barcode');
+  await waitFor(() => expect(camera.findProps()?.isActive).toBe(true));
+
+  await act(async () => camera.emitCode(SAMPLE_BARCODES.oatDrink));
+
+  expect(await screen.findByText('Oat drink')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Add to Breakfast' })).toBeOnTheScreen();
 });
 
 it.each([

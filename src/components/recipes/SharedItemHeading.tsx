@@ -1,3 +1,5 @@
+import { makeStyles } from '@rneui/themed';
+
 import type { SharedContent } from '../../domain/sharePayload';
 import { formatKcalPer100, formatServings, joinDetails } from '../../localization/formatAmounts';
 import { formatGrams } from '../../localization/formatNumbers';
@@ -25,15 +27,25 @@ function formatDetails(content: SharedContent): string {
 
 /** Looks the same on the sending and the receiving phone, so that the two can be compared. */
 export function SharedItemHeading({ content }: { content: SharedContent }) {
+  const styles = useStyles();
   const name = getSharedName(content);
   return (
     <Row gap="md">
       <FoodTile name={name} />
       <Column isFlexible>
-        <Heading numberOfLines={3}>{name}</Heading>
+        <Row wraps style={styles.titleLine}>
+          <Heading numberOfLines={3} style={styles.name}>
+            {name}
+          </Heading>
+          {content.type === 'recipe' && content.recipe.isEstimate && <EstimateBadge />}
+        </Row>
         <Caption>{formatDetails(content)}</Caption>
       </Column>
-      {content.type === 'recipe' && content.recipe.isEstimate && <EstimateBadge />}
     </Row>
   );
 }
+
+const useStyles = makeStyles(({ spacing }) => ({
+  titleLine: { columnGap: spacing.sm },
+  name: { flexShrink: 1 },
+}));

@@ -1,5 +1,5 @@
 import { makeStyles } from '@rneui/themed';
-import { FlashList } from '@shopify/flash-list';
+import { FlatList } from 'react-native';
 
 import { ListCardItem } from '../../components/base/Card';
 import { OpenFoodFactsCredit } from '../../components/food/OpenFoodFactsCredit';
@@ -18,7 +18,7 @@ export function PantryList({ stockedFoods, isReadOnly }: PantryListProps) {
   const styles = useStyles();
   const hasProducts = stockedFoods.some(({ food }) => isOpenFoodFactsProduct(food));
   return (
-    <FlashList
+    <FlatList
       data={stockedFoods}
       keyExtractor={({ pantryItem }) => pantryItem.id}
       renderItem={({ item, index }) => (
@@ -29,8 +29,7 @@ export function PantryList({ stockedFoods, isReadOnly }: PantryListProps) {
       ListHeaderComponent={isReadOnly ? <ReadOnlyNotice /> : null}
       ListHeaderComponentStyle={styles.notice}
       ListFooterComponent={hasProducts ? <OpenFoodFactsCredit /> : null}
-      // Anchoring to the first visible row would hide an item that is added above it.
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={5}
       contentContainerStyle={LIST_CONTENT_STYLE}
     />
   );

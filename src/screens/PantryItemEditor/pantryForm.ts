@@ -2,6 +2,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import { createNumberSchema } from '../../components/form/fieldSchemas';
+import { preserveUnchanged } from '../../components/form/preserveUnchanged';
 import {
   MAX_PACK_SIZE,
   MAX_PACKS_IN_STOCK,
@@ -33,17 +34,11 @@ export function createFormValues(draft: PantryDraft): PantryFormValues {
   };
 }
 
-/** A field shows two decimals. If it is unedited, the unrounded value of `draft` applies. */
 export function restorePrecision(values: PantryValues, draft: PantryDraft): PantryValues {
-  function selectValue(field: 'packSize' | 'servingsPerPack' | 'packsInStock'): number {
-    const draftValue = draft[field];
-    const isUnedited = formatInputNumber(draftValue) === formatInputNumber(values[field], 6);
-    return draftValue !== null && isUnedited ? draftValue : values[field];
-  }
   return {
-    packSize: selectValue('packSize'),
+    packSize: preserveUnchanged(values.packSize, draft.packSize),
     sizeUnit: values.sizeUnit,
-    servingsPerPack: selectValue('servingsPerPack'),
-    packsInStock: selectValue('packsInStock'),
+    servingsPerPack: preserveUnchanged(values.servingsPerPack, draft.servingsPerPack),
+    packsInStock: preserveUnchanged(values.packsInStock, draft.packsInStock),
   };
 }

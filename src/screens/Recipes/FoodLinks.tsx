@@ -62,13 +62,13 @@ export function FoodLinks() {
       />
       <LinkCard
         title={getText('recipes.pantry')}
-        icon="file-tray-stacked-outline"
+        icon="basket-outline"
         isLocked={!isPro}
         onPress={() => void runAction(openPantry)}
       />
       <LinkCard
         title={getText('recipes.compare')}
-        icon="git-compare-outline"
+        icon="swap-horizontal-outline"
         isLocked={!isPro}
         onPress={() => runWithPro(() => navigation.navigate('Compare', {}))}
       />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { makeStyles } from '@rneui/themed';
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState } from 'react';
+import { FlatList } from 'react-native';
 
 import { Button } from '../../components/base/Button';
 import { ListCardItem } from '../../components/base/Card';
@@ -34,7 +34,7 @@ function RecipeList({ recipes }: { recipes: Recipe[] }) {
   );
 
   return (
-    <FlashList
+    <FlatList
       data={matches}
       keyExtractor={(recipe) => recipe.id}
       renderItem={({ item: recipe, index }) => (
@@ -60,7 +60,7 @@ function RecipeList({ recipes }: { recipes: Recipe[] }) {
           message={getText('recipes.noMatchMessage', { query })}
         />
       }
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={LIST_CONTENT_STYLE}

@@ -50,7 +50,13 @@ export type RootStackParams = {
   /** Edits the item of `food`, or adds one. `food` need not be saved. */
   PantryItemEditor: { food: Food };
   Compare: {
-    swap?: { ingredient: RecipeIngredient; servings: number; onFood: ScreenCallback<Food> };
+    swap?: {
+      ingredient: RecipeIngredient;
+      /** The ingredient's food, if it may not be saved yet. */
+      pickedFood?: Food | null;
+      servings: number;
+      onFood: ScreenCallback<Food>;
+    };
   };
 
   Trends: undefined;

@@ -88,7 +88,9 @@ export function useIngredientList(form: RecipeForm) {
     });
     const servings = servingsSchema.safeParse(form.getValues('servings')).data ?? 1;
     runWithPro(() =>
-      navigation.navigate('Compare', { swap: { ingredient: item, servings, onFood } }),
+      navigation.navigate('Compare', {
+        swap: { ingredient: item, pickedFood: item.pickedFood, servings, onFood },
+      }),
     );
   }
 

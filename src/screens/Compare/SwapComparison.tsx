@@ -50,14 +50,15 @@ function SwapFooter({ swap, food }: { swap: Swap; food: Food }) {
 }
 
 export function SwapComparison({ swap }: { swap: Swap }) {
-  const { ingredient } = swap;
+  const { ingredient, pickedFood } = swap;
   const subject = useDatabaseQuery({
     key: ['comparedIngredient', ingredient],
     tables: [],
     read: async (connection) =>
       createComparedIngredient(
         ingredient,
-        ingredient.foodId ? await findRecord(connection, 'food', ingredient.foodId) : null,
+        pickedFood ??
+          (ingredient.foodId ? await findRecord(connection, 'food', ingredient.foodId) : null),
       ),
   });
 

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { createEmail, openAccount, signIn, waitUntilSynced } from './support/account';
-import { addWeighIn, openTab, pressButton } from './support/coachActions';
+import { openTab, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/openApp';
+import { addWeighIn } from './support/weight';
 
 async function backUpSample(page: Page, email: string): Promise<void> {
   await openApp(page, { sample: 'week1' });

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { addWeighIn, openTab, pressButton } from './support/coachActions';
+import { openTab, pressButton } from './support/controls';
 import { getSummary } from './support/diary';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/openApp';
+import { addWeighIn } from './support/weight';
 
 /** The vertical coordinate of the end point of each absolute move or curve in an SVG path. */
 async function readPathHeights(page: Page, testId: string): Promise<number[]> {

@@ -1,5 +1,5 @@
-import { openTab, pressButton } from './support/coachActions';
 import { completeOnboarding } from './support/completeOnboarding';
+import { openTab, pressButton } from './support/controls';
 import { chooseFile, createMacroFactorCsv, downloadFile } from './support/dataFiles';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/openApp';

@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { createEmail, openAccount, signIn, waitUntilSynced } from './support/account';
-import { addWeighIn, openTab, pressButton } from './support/coachActions';
 import { completeOnboarding } from './support/completeOnboarding';
+import { openTab, pressButton } from './support/controls';
 import { getSheet, getSummary } from './support/diary';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/openApp';
+import { addWeighIn } from './support/weight';
 
 const JOURNEY_TIMEOUT_MS = 300_000;
 

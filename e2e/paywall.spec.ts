@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createEmail, signIn } from './support/account';
-import { pressButton } from './support/coachActions';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/openApp';
 import { openSettingsRow } from './support/settings';

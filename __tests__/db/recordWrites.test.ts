@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { Database } from '../../src/db/database';
 import { findRecord, findRecords, ROWS_PER_STATEMENT } from '../../src/db/recordRows';
 import { deleteRecords, saveRecordIfMissing, saveRecords } from '../../src/db/recordWrites';
@@ -78,7 +80,7 @@ describe('saveRecords', () => {
   it.each([
     ['advances', 5000, 5000],
     ['is unchanged', 0, 1],
-    ['is set back a day', -86_400_000, 1],
+    ['is set back a day', -millisecondsInDay, 1],
   ])('increases updatedAt when the clock %s', async (_, clockChangeMs, expectedIncreaseMs) => {
     await saveFoods(food);
     currentTime += clockChangeMs;

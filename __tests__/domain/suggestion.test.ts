@@ -7,9 +7,7 @@ import {
   SUGGESTION_STATUSES,
 } from '../../src/domain/suggestion';
 import { calculatePresetTargets, getTargetGrams } from '../../src/domain/targets';
-import { buildProfile, buildTargetSet } from '../support/builders';
-
-const TODAY = '2027-01-14';
+import { buildProfile, buildTargetSet, TODAY } from '../support/builders';
 
 function createRecommendation(expenditureKcal: number, goal = 'lose', targets = buildTargetSet()) {
   const estimate = { calculatedOn: TODAY, expenditureKcal, trendChange: { endKg: 80 } };

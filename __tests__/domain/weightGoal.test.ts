@@ -1,9 +1,8 @@
 import { shiftDate } from '../../src/domain/dates';
 import { smoothWeighIns } from '../../src/domain/trend';
 import { assessGoalProgress, calculateWeeklyRateKg } from '../../src/domain/weightGoal';
+import { TODAY } from '../support/builders';
 import { listDatesUpTo } from '../support/coachData';
-
-const TODAY = '2027-01-14';
 
 /** Loses 0.1 kg a day, with the last weigh-in `ageDays` before today. */
 function createSteadyLoss(dayCount: number, ageDays = 0) {

@@ -1,5 +1,5 @@
 import { buildTables } from '../../scripts/genericFoods/buildTables';
-import { tidyName } from '../../scripts/genericFoods/tidyName';
+import { normalizeName } from '../../scripts/genericFoods/normalizeName';
 import { hasImpossibleComposition } from '../../src/domain/foodValidation';
 import { deriveGenericFoodId } from '../../src/domain/ids';
 import { foodSchema } from '../../src/domain/records/food';
@@ -35,7 +35,7 @@ describe('built-in foods', () => {
     expect(foods.filter(hasImpossibleComposition)).toEqual([]);
   });
 
-  it('keep the values of the table and lead with the usual portion', () => {
+  it('keep the values of the table and list the usual portion first', () => {
     const banana = findFood('09040');
     expect(banana).toMatchObject({ kcal100: 89, protein100: 1.09, carbs100: 22.84, fibre100: 2.6 });
     expect(banana?.portions[0]).toEqual({ name: 'medium', amount: 118 });
@@ -62,7 +62,7 @@ describe('built-in foods', () => {
   });
 });
 
-describe('tidyName', () => {
+describe('normalizeName', () => {
   it.each([
     ["McDONALD'S, BIG MAC", "McDonald's, Big Mac"],
     ["Cereals ready-to-eat, KELLOGG, KELLOGG'S Corn Flakes", "Cereal, Kellogg's Corn Flakes"],
@@ -70,6 +70,6 @@ describe('tidyName', () => {
     ['Refried beans, canned (includes USDA commodity)', 'Refried beans, canned'],
     ['KFC, Coleslaw', 'KFC, Coleslaw'],
   ])('rewrites "%s"', (description, expectedName) => {
-    expect(tidyName(description)).toBe(expectedName);
+    expect(normalizeName(description)).toBe(expectedName);
   });
 });

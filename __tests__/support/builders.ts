@@ -1,3 +1,4 @@
+import type { Amount } from '../../src/domain/amounts';
 import { createId, deriveWeighInId, PROFILE_ID } from '../../src/domain/ids';
 import type { DiaryEntry } from '../../src/domain/records/diaryEntry';
 import type { Food } from '../../src/domain/records/food';
@@ -7,7 +8,8 @@ import type { Recipe, RecipeIngredient } from '../../src/domain/records/recipe';
 import type { TargetSet } from '../../src/domain/records/targetSet';
 import type { WeighIn } from '../../src/domain/records/weighIn';
 
-const DEFAULT_DATE = '2027-01-14';
+/** The date of the test clock, unless a test sets `now`. */
+export const TODAY = '2027-01-14';
 
 export function buildFood(overrides: Partial<Food> = {}): Food {
   return {
@@ -35,7 +37,7 @@ export function buildFood(overrides: Partial<Food> = {}): Food {
 export function buildEntry(overrides: Partial<DiaryEntry> = {}): DiaryEntry {
   return {
     id: createId(),
-    date: DEFAULT_DATE,
+    date: TODAY,
     meal: 'lunch',
     name: 'Lentil stew',
     foodId: null,
@@ -53,7 +55,7 @@ export function buildEntry(overrides: Partial<DiaryEntry> = {}): DiaryEntry {
     sugar: null,
     status: 'eaten',
     isEstimate: false,
-    createdAt: `${DEFAULT_DATE}T08:00:00.000Z`,
+    createdAt: `${TODAY}T08:00:00.000Z`,
     ...overrides,
   };
 }
@@ -97,7 +99,7 @@ export function buildPantryItem(overrides: Partial<PantryItem> = {}): PantryItem
 }
 
 export function buildWeighIn(overrides: Partial<WeighIn> = {}): WeighIn {
-  const date = overrides.date ?? DEFAULT_DATE;
+  const date = overrides.date ?? TODAY;
   return { id: deriveWeighInId(date), date, kg: 80, ...overrides };
 }
 
@@ -127,4 +129,8 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
     goalWeightKg: null,
     ...overrides,
   };
+}
+
+export function buildGramAmount(quantity: number): Amount {
+  return { quantity, unit: 'g', basis: 'g', servingName: null, servingSize: null };
 }

@@ -2,13 +2,13 @@ import { act, configure, render, waitFor } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../../App';
-import { saveRecords } from '../../src/db/recordWrites';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { buildProfile, buildTargetSet } from './builders';
 import { createTestServices } from './createTestServices';
+import { storeRecords } from './storedRecords';
 
-// The default of one second is too short for a full render of the app on a busy machine.
-configure({ asyncUtilTimeout: 15_000 });
+// The default of one second is too short for a full render of the app, or a sync, on a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
 
 // The test renderer has no native views, so React Native finds no handle for the sheet's list.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
@@ -16,10 +16,8 @@ jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNode
 /** Test services with a profile and a target of 2,100 kcal, so the app starts on Today. */
 export async function createOnboardedServices(overrides = {}) {
   const services = await createTestServices(overrides);
-  await services.database.write(async (transaction) => {
-    await saveRecords(transaction, 'profile', [buildProfile()]);
-    await saveRecords(transaction, 'targetSet', [buildTargetSet({ kcal: 2100 })]);
-  });
+  await storeRecords(services, 'profile', [buildProfile()]);
+  await storeRecords(services, 'targetSet', [buildTargetSet({ kcal: 2100 })]);
   return services;
 }
 
@@ -45,4 +43,8 @@ export async function openScreen(routeName, params = undefined) {
 
 export function openTab(tabName) {
   return openScreen('Tabs', { screen: tabName });
+}
+
+export function waitForRoute(expectedName) {
+  return waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe(expectedName));
 }

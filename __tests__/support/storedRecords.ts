@@ -1,8 +1,12 @@
 import { saveRecords } from '../../src/db/recordWrites';
+import { listEntriesByDate } from '../../src/db/repositories/diaryEntries';
+import { findTargetSetForDate } from '../../src/db/repositories/targetSets';
 import { listAllRecords } from '../../src/db/repositories/wholeTables';
 import { recordVersions } from '../../src/db/schema/recordVersions';
+import type { LocalDate } from '../../src/domain/dates';
 import type { RecordOf, RecordType } from '../../src/domain/records/recordTypes';
 import type { Services } from '../../src/services/services';
+import { TODAY } from './builders';
 
 type DatabaseServices = Pick<Services, 'database'>;
 
@@ -25,4 +29,12 @@ export function listStoredVersions({ database }: DatabaseServices) {
   return database.read((connection) =>
     connection.select().from(recordVersions).orderBy(recordVersions.type, recordVersions.id),
   );
+}
+
+export function listStoredEntries({ database }: DatabaseServices, date: LocalDate = TODAY) {
+  return database.read((connection) => listEntriesByDate(connection, date));
+}
+
+export function findStoredTargetSet({ database }: DatabaseServices, date: LocalDate) {
+  return database.read((connection) => findTargetSetForDate(connection, date));
 }

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { useEffect } from 'react';
 
 import { toScannedCode } from '../../dev/standIns/toScannedCode';
@@ -7,11 +8,10 @@ import type { DatePickerProps } from '../../src/services/device/datePicker';
 import type { PickedFile, SharedFile } from '../../src/services/device/files';
 import type { PhotoResult, PhotoSource } from '../../src/services/device/photos';
 import type { SecureStore } from '../../src/services/device/secureStore';
+import { TODAY } from './builders';
 
-const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
-
-/** Stands still until a test moves it. A string without an offset is local time. */
-export function createTestClock(initialNow: string | Date = '2027-01-14T08:30') {
+/** Constant until a test sets or advances it. A string without an offset is local time. */
+export function createTestClock(initialNow: string | Date = `${TODAY}T08:30`) {
   let nowMs = new Date(initialNow).getTime();
   return {
     getNow: () => new Date(nowMs),
@@ -22,7 +22,7 @@ export function createTestClock(initialNow: string | Date = '2027-01-14T08:30') 
       nowMs += durationMs;
     },
     advanceDays(dayCount: number) {
-      nowMs += dayCount * MILLISECONDS_PER_DAY;
+      nowMs += dayCount * millisecondsInDay;
     },
   };
 }

@@ -9,7 +9,7 @@ import {
   waitUntilSynced,
 } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
-import { pressButton } from '../support/coachActions';
+import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { openApp, type AppOptions } from '../support/openApp';
 

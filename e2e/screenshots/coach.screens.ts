@@ -1,7 +1,8 @@
 import { captureScreen } from '../support/captureScreen';
-import { addWeighIn, openTab, pressButton } from '../support/coachActions';
+import { openTab, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { openApp } from '../support/openApp';
+import { addWeighIn } from '../support/weight';
 
 test('the Weight tab with twelve weeks', async ({ page }) => {
   await openApp(page, { sample: 'weeks12' });

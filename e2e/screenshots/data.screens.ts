@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
-import { openTab, pressButton } from '../support/coachActions';
+import { openTab, pressButton } from '../support/controls';
 import { chooseFile, createMacroFactorCsv, downloadFile } from '../support/dataFiles';
 import { expect, test } from '../support/fixtures';
 import { openApp } from '../support/openApp';

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 
 import { API_URL } from './addresses';
-import { openTab, pressButton } from './coachActions';
+import { openTab, pressButton } from './controls';
 
 export function createEmail(): string {
   return `sam.${randomUUID().slice(0, 6)}@example.com`;

@@ -3,7 +3,7 @@ import fs from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import { shiftDate } from '../../src/domain/dates';
-import { pressButton } from './coachActions';
+import { pressButton } from './controls';
 
 const TODAY = '2027-01-14';
 

@@ -11,9 +11,9 @@ import { PRIORS } from '../../src/services/foodSearch/priors';
 import { addEntry, createSearchIndex } from '../../src/services/foodSearch/searchIndex';
 import { calculateStemWeights } from '../../src/services/foodSearch/stemWeights';
 import { findCategory } from './categories';
+import { hasBrand, normalizeName } from './normalizeName';
 import { calculateDrinkDensity, listPortions } from './portions';
 import { readEverydayFoods, readUsdaFoods, type EverydayFood, type UsdaFood } from './readSources';
-import { hasBrand, tidyName } from './tidyName';
 
 /** Baby foods, and Alaska Native and American Indian foods. */
 const SPECIALIST_GROUPS = ['0300', '3500'];
@@ -31,7 +31,7 @@ function convertFood({ usdaFood, everydayFood }: SourceFood): GenericFood {
   const convertValue = (per100Grams: number) => Number((per100Grams * (density ?? 1)).toFixed(2));
   return {
     tableNumber: usdaFood.tableNumber,
-    name: everydayFood?.name ?? tidyName(usdaFood.description),
+    name: everydayFood?.name ?? normalizeName(usdaFood.description),
     category: findCategory(usdaFood),
     basis: density ? 'ml' : 'g',
     kcal100: Math.min(MAX_KCAL_PER_100, Number(convertValue(usdaFood.kcal).toFixed(1))),

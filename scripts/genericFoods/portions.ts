@@ -67,7 +67,7 @@ function convertMeasure(measure: Measure, density: number | null): Portion[] {
   const isUsable = /^[a-z][a-z -]+$/.test(name) && !UNUSABLE_MEASURE.test(measure.text);
   if (!isUsable || measure.grams / measure.count > MAX_PORTION_GRAMS) return [];
 
-  // Nobody counts in "3 oz", so a measure of several ounces is one serving.
+  // "3 oz" is not a usable unit, so a measure of several ounces is one serving.
   const isOunceServing = name.endsWith('oz') && measure.count > 1;
   const grams = isOunceServing ? measure.grams : measure.grams / measure.count;
   const amount = grams / (density ?? 1);

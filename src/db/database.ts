@@ -81,16 +81,16 @@ export function createDatabase(executeSql: ExecuteSql, getNow: () => Date): Data
     }
   }
 
-  function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
+  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = queueTail.then(task);
     queueTail = result.catch(() => undefined);
     return result;
   }
 
   return {
-    read: (callback) => enqueue(() => callback(connection)),
+    read: (callback) => enqueueTask(() => callback(connection)),
     write: (callback) =>
-      enqueue(async () => {
+      enqueueTask(async () => {
         const tableNames = new Set<string>();
         writtenTableNames = tableNames;
         const result = await runTransaction(callback);

@@ -45,7 +45,7 @@ export async function findRecord<Type extends RecordType>(
   return record ?? null;
 }
 
-/** Leaves `recordVersions` alone. A local edit uses `saveRecords` instead. */
+/** Does not write `recordVersions`. A local edit uses `saveRecords` instead. */
 export function upsertRows<Type extends RecordType>(
   transaction: Transaction,
   type: Type,
@@ -55,7 +55,7 @@ export function upsertRows<Type extends RecordType>(
   return upsertTableRows(transaction, table, records);
 }
 
-/** Leaves `recordVersions` alone. A local delete uses `deleteRecords` instead. */
+/** Does not write `recordVersions`. A local delete uses `deleteRecords` instead. */
 export async function deleteRows(
   transaction: Transaction,
   type: RecordType,

@@ -9,7 +9,7 @@ import type { Targets, TargetSet } from './records/targetSet';
 import { roundTargetKcal, splitTargetKcal } from './targets';
 
 export const SUGGESTION_STATUSES = ['pending', 'accepted', 'dismissed', 'expired'] as const;
-export const SUGGESTION_LIFETIME_DAYS = 14;
+const SUGGESTION_LIFETIME_DAYS = 14;
 export const TARGET_TOLERANCE_KCAL = 50;
 
 const GOAL_SIGNS: Record<Profile['goal'], number> = { lose: -1, maintain: 0, gain: 1 };

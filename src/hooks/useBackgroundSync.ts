@@ -11,7 +11,7 @@ import { useOnResume } from './useOnResume';
 
 /**
  * Opens Account when it has to be seen: for a restore that would otherwise run behind onboarding,
- * after a restart or "replace", and for an open choice of diary or targets, which holds up the backup.
+ * after a restart or "replace", and for an open choice of diary or targets, which blocks the backup.
  */
 function useAccountRedirect(): void {
   const isOnboarded = useIsOnboarded();

@@ -6,9 +6,8 @@ import { listDailyTotals, listEntriesByDate } from '../../../src/db/repositories
 import { findProfile } from '../../../src/db/repositories/profiles';
 import { recordVersions } from '../../../src/db/schema/recordVersions';
 import { shiftDate } from '../../../src/domain/dates';
+import { TODAY } from '../../support/builders';
 import { createTestDatabase } from '../../support/createTestDatabase';
-
-const TODAY = '2027-01-14';
 
 async function createSampleDatabase(name: SampleName): Promise<Database> {
   const database = await createTestDatabase();

@@ -14,10 +14,9 @@ import { createOnboardedServices, openScreen, renderApp } from '../../support/re
 import { setUpTestServer } from '../../support/sync/setUpTestServer';
 import { fetchLatestCode } from '../../support/sync/startTestServer';
 import { createEmail } from '../../support/sync/syncDevice';
+import { chooseOption, fillField, pressButton } from '../../support/userActions';
 
 const { createSignedInDevice, getServer } = setUpTestServer();
-
-const SERVER_WAIT = { timeout: 20_000 };
 
 let email: string;
 let services: TestServices;
@@ -32,30 +31,26 @@ beforeEach(async () => {
   services = await createOnboardedServices({ apiUrl: getServer().apiUrl });
 });
 
-const findText = (text: string | RegExp) => screen.findByText(text, {}, SERVER_WAIT);
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name }, SERVER_WAIT);
-const pressButton = async (name: string) => fireEvent.press(await findButton(name));
-
 async function openAccount(): Promise<void> {
   await renderApp(services);
   await openScreen('Account');
 }
 
 async function requestCode(typedEmail = email): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText('Email'), typedEmail);
+  await fillField('Email', typedEmail);
   await pressButton('Send code');
 }
 
 async function signIn(formatCode = (code: string) => code): Promise<void> {
   await requestCode();
-  const codeInput = await screen.findByLabelText('6-digit code', {}, SERVER_WAIT);
+  const codeInput = await screen.findByLabelText('6-digit code');
   fireEvent.changeText(codeInput, formatCode(await fetchLatestCode(getServer().apiUrl, email)));
 }
 
 async function openSignedInAccount(): Promise<void> {
   await openAccount();
   await signIn();
-  await findText('Backup is up to date');
+  await screen.findByText('Backup is up to date');
 }
 
 it('offers backup files in a build without a server', async () => {
@@ -63,7 +58,7 @@ it('offers backup files in a build without a server', async () => {
 
   await openAccount();
 
-  expect(await findButton('Go to backup files')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Go to backup files' })).toBeOnTheScreen();
 });
 
 it('shows an error under an invalid address and keeps it', async () => {
@@ -71,7 +66,7 @@ it('shows an error under an invalid address and keeps it', async () => {
 
   await requestCode('sam@');
 
-  expect(await findText(/Enter an email address/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Enter an email address/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('sam@');
 });
 
@@ -80,7 +75,7 @@ it('signs in as soon as a sentence with the code is pasted', async () => {
 
   await signIn((code) => `Your code is ${code.slice(0, 3)} ${code.slice(3)}.`);
 
-  expect(await findText('Backup is up to date')).toBeOnTheScreen();
+  expect(await screen.findByText('Backup is up to date')).toBeOnTheScreen();
 });
 
 it('accepts a code typed in Arabic-Indic digits', async () => {
@@ -88,7 +83,7 @@ it('accepts a code typed in Arabic-Indic digits', async () => {
 
   await signIn((code) => code.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'.charAt(Number(digit))));
 
-  expect(await findText('Backup is up to date')).toBeOnTheScreen();
+  expect(await screen.findByText('Backup is up to date')).toBeOnTheScreen();
 });
 
 it("opens at start while the choice about another account's diary is open", async () => {
@@ -100,13 +95,13 @@ it("opens at start while the choice about another account's diary is open", asyn
 
   await renderApp({ ...services, ...device.services });
 
-  expect(await findText('This phone has another diary')).toBeOnTheScreen();
+  expect(await screen.findByText('This phone has another diary')).toBeOnTheScreen();
 });
 
 it('accepts the right code pasted after a wrong one', async () => {
   await openAccount();
   await signIn((code) => (code === '000000' ? '111111' : '000000'));
-  await findText(/That code is wrong or has expired/);
+  await screen.findByText(/That code is wrong or has expired/);
 
   const codeInput = screen.getByLabelText('6-digit code');
   fireEvent.changeText(
@@ -114,18 +109,18 @@ it('accepts the right code pasted after a wrong one', async () => {
     codeInput.props.value + (await fetchLatestCode(getServer().apiUrl, email)),
   );
 
-  expect(await findText('Backup is up to date')).toBeOnTheScreen();
+  expect(await screen.findByText('Backup is up to date')).toBeOnTheScreen();
 });
 
 it('allows a new code after 60 seconds', async () => {
   await openAccount();
   await requestCode();
-  await findText('Send a new code in 60 s');
+  await screen.findByText('Send a new code in 60 s');
   expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
 
   services.clock.advanceMs(60_000);
 
-  expect(await findButton('Send a new code')).toBeEnabled();
+  expect(await screen.findByRole('button', { name: 'Send a new code' })).toBeEnabled();
 });
 
 it('says that sync is unavailable while offline', async () => {
@@ -133,7 +128,7 @@ it('says that sync is unavailable while offline', async () => {
 
   act(() => services.network.setOnline(false));
 
-  expect(await findText('Sync unavailable')).toBeOnTheScreen();
+  expect(await screen.findByText('Sync unavailable')).toBeOnTheScreen();
 });
 
 it('syncs on resume, and asks to sign in again after a 401', async () => {
@@ -143,7 +138,7 @@ it('syncs on resume, and asks to sign in again after a 401', async () => {
 
   await act(async () => addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
 
-  expect(await findText(/You’ve been signed out/)).toBeOnTheScreen();
+  expect(await screen.findByText(/You’ve been signed out/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Email')).toHaveDisplayValue(email);
 });
 
@@ -155,10 +150,10 @@ it('keeps the targets of this phone when the user chooses them', async () => {
   await openAccount();
   await signIn();
 
-  fireEvent.press(await screen.findByRole('radio', { name: /From this phone/ }, SERVER_WAIT));
+  await chooseOption(/From this phone/);
   await pressButton('Keep these targets');
 
-  await findText('Backup is up to date');
+  await screen.findByText('Backup is up to date');
   await waitFor(async () =>
     expect((await services.database.read(listTargetSets))[0]?.kcal).toBe(2100),
   );
@@ -177,20 +172,20 @@ describe("with the release build's billing", () => {
 
     await pressButton('Sign in');
     await signIn();
-    await findText('Backup is up to date');
+    await screen.findByText('Backup is up to date');
     await pressButton('Back');
 
-    expect(await findText(/You have Pro/)).toBeOnTheScreen();
+    expect(await screen.findByText(/You have Pro/)).toBeOnTheScreen();
   });
 
   it('unlocks Pro that was granted after the sign-in when the user checks the account', async () => {
     await openSignedInAccount();
     await openScreen('Paywall', {});
-    await findButton('Check my account');
+    await screen.findByRole('button', { name: 'Check my account' });
     await getServer().runCommand('grantPro', email);
 
     await pressButton('Check my account');
 
-    await waitFor(async () => expect(await isPro(services)).toBe(true), SERVER_WAIT);
+    await waitFor(async () => expect(await isPro(services)).toBe(true));
   });
 });

@@ -3,9 +3,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { findSuggestion } from '../../../src/db/repositories/coach';
 import { buildEntry } from '../../support/builders';
 import { createCoachServices, refreshCoach, seedFlatDays } from '../../support/coachData';
-import { pressButton } from '../../support/pressControls';
 import { openTab, renderApp } from '../../support/renderApp';
 import { storeRecords } from '../../support/storedRecords';
+import { pressButton } from '../../support/userActions';
 
 const waitForBadgeRemoval = () =>
   waitFor(() => expect(screen.queryByText('1', { includeHiddenElements: true })).toBeNull());
@@ -83,7 +83,7 @@ describe('the Coach tab', () => {
     expect(await screen.findByText('Your last suggestion expired')).toBeOnTheScreen();
   });
 
-  it('leaves out a low day that the user marks incomplete', async () => {
+  it('excludes a low day that the user marks incomplete', async () => {
     const services = await openCoachTab(20);
     const entry = buildEntry({ date: '2026-12-24', kcal: 950 });
     await act(() => storeRecords(services, 'diaryEntry', [entry]));

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildEntry } from '../../support/builders';
-import { chooseOption, pressButton } from '../../support/pressControls';
 import { createOnboardedServices, openScreen, renderApp } from '../../support/renderApp';
 import { listStoredRecords, storeRecords } from '../../support/storedRecords';
+import { chooseOption, pressButton } from '../../support/userActions';
 
 async function openFile(name: string, text: string, existingEntries = [buildEntry()]) {
   const services = await createOnboardedServices();

@@ -5,8 +5,8 @@ import { createScreenCallback } from '../../../src/navigation/screenCallback';
 import type { PurchaseResult } from '../../../src/services/billing/billing';
 import { isPro } from '../../../src/services/billing/entitlement';
 import type { Services } from '../../../src/services/services';
-import { chooseOption, pressButton } from '../../support/pressControls';
 import { createOnboardedServices, openScreen, renderApp } from '../../support/renderApp';
+import { chooseOption, pressButton } from '../../support/userActions';
 
 const PURCHASE: PurchaseResult = {
   status: 'purchased',

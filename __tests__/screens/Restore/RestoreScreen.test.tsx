@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { createBackupText } from '../../../src/services/backup/createBackup';
 import { buildEntry } from '../../support/builders';
 import { createTestServices } from '../../support/createTestServices';
-import { pressButton } from '../../support/pressControls';
 import { createOnboardedServices, openScreen, renderApp } from '../../support/renderApp';
 import { storeRecords } from '../../support/storedRecords';
+import { pressButton } from '../../support/userActions';
 
 describe('the restore screen', () => {
   async function openBackup(text: string) {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createCoachServices, seedFlatDays } from '../../support/coachData';
-import { pressButton } from '../../support/pressControls';
 import { openScreen, renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
 
 describe('Trends', () => {
   async function openTrends() {

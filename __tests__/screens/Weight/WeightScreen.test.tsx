@@ -4,9 +4,9 @@ import { findLatestWeighIn } from '../../../src/db/repositories/weighIns';
 import { updateSettings } from '../../../src/services/settings/settings';
 import { buildWeighIn } from '../../support/builders';
 import { createCoachServices, seedFlatDays } from '../../support/coachData';
-import { pressButton } from '../../support/pressControls';
 import { openTab, renderApp } from '../../support/renderApp';
 import { storeRecords } from '../../support/storedRecords';
+import { pressButton } from '../../support/userActions';
 
 const findWeightField = () => screen.findByDisplayValue(/.*/);
 const readLatestWeighIn = (services) => act(() => services.database.read(findLatestWeighIn));

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../support/pressControls';
 import { createOnboardedServices, openScreen, renderApp } from '../../support/renderApp';
 import { listStoredRecords } from '../../support/storedRecords';
+import { pressButton } from '../../support/userActions';
 
 async function openYourData() {
   const services = await createOnboardedServices();

@@ -178,7 +178,7 @@ describe('an invalid session', () => {
     expect(requests).toEqual([]);
   });
 
-  it('removes a token that outlived a reinstall', async () => {
+  it('removes a token that remains after a reinstall', async () => {
     await device.services.database.write(deleteAllRows);
 
     await discardOrphanedCredentials(device.services);

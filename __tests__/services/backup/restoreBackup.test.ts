@@ -1,10 +1,14 @@
 import { deleteRecords } from '../../../src/db/recordWrites';
-import { findTargetSetForDate } from '../../../src/db/repositories/targetSets';
 import { previewRestore, restoreBackup } from '../../../src/services/backup/restoreBackup';
 import { buildEntry, buildProfile, buildTargetSet } from '../../support/builders';
 import { createSqlJsExecutor, createTestDatabase } from '../../support/createTestDatabase';
 import { createTestServices, type TestServices } from '../../support/createTestServices';
-import { listStoredRecords, listStoredVersions, storeRecords } from '../../support/storedRecords';
+import {
+  findStoredTargetSet,
+  listStoredRecords,
+  listStoredVersions,
+  storeRecords,
+} from '../../support/storedRecords';
 import { createBackup } from './backupSupport';
 
 const entry = buildEntry({ kcal: 200 });
@@ -34,9 +38,7 @@ async function createBackedUpDevice() {
 
 async function readSetup(services: TestServices) {
   const [storedProfile] = await listStoredRecords(services, 'profile');
-  const targetSet = await services.database.read((connection) =>
-    findTargetSetForDate(connection, '2027-01-14'),
-  );
+  const targetSet = await findStoredTargetSet(services, '2027-01-14');
   return { goal: storedProfile?.goal, kcal: targetSet?.kcal };
 }
 
@@ -87,7 +89,7 @@ describe('restoreBackup', () => {
     expect(await listStoredRecords(services, 'diaryEntry')).toEqual([entry]);
   });
 
-  it('brings back a deleted record as a write later than its tombstone', async () => {
+  it('restores a deleted record as a write later than its tombstone', async () => {
     const { services, backup } = await createBackedUpDevice();
     await services.database.write((transaction) =>
       deleteRecords(transaction, 'diaryEntry', [entry.id]),

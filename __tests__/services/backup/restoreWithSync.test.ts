@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { restoreBackup } from '../../../src/services/backup/restoreBackup';
 import { eraseAllData } from '../../../src/services/erase/eraseAllData';
 import { undoImport } from '../../../src/services/import/applyImport';
@@ -6,8 +8,6 @@ import { setUpTestServer } from '../../support/sync/setUpTestServer';
 import { createEmail, type SyncDevice } from '../../support/sync/syncDevice';
 import { importText } from '../import/importSupport';
 import { createBackup } from './backupSupport';
-
-const ONE_MINUTE_MS = 60_000;
 
 const { createDevice, createSignedInDevice } = setUpTestServer();
 const entry = buildEntry({ kcal: 200 });
@@ -34,20 +34,20 @@ async function syncAndListKcal(...devices: SyncDevice[]): Promise<number[][]> {
 /** Backs up, syncs `change`, then restores on an empty device that signs in afterwards. */
 async function restoreAfter(change: () => Promise<unknown>): Promise<SyncDevice> {
   const backup = await createBackup(device.services);
-  device.clock.advanceMs(ONE_MINUTE_MS);
+  device.clock.advanceMs(millisecondsInMinute);
   await change();
   await device.sync();
 
   const emptyDevice = await createDevice();
   emptyDevice.clock.setNow(device.clock.getNow());
-  emptyDevice.clock.advanceMs(ONE_MINUTE_MS);
+  emptyDevice.clock.advanceMs(millisecondsInMinute);
   await restoreBackup(emptyDevice.services, backup);
   await emptyDevice.signIn(email);
   return emptyDevice;
 }
 
 describe('a restore before the first sync', () => {
-  it('brings back a record that the server holds as deleted', async () => {
+  it('restores a record that the server holds as deleted', async () => {
     const restoredDevice = await restoreAfter(() => device.delete('diaryEntry', entry.id));
 
     expect(await syncAndListKcal(restoredDevice, device)).toEqual([[200], [200]]);
@@ -64,7 +64,7 @@ describe('a restore before the first sync', () => {
   it('does not block a later delete', async () => {
     const restoredDevice = await restoreAfter(() => device.delete('diaryEntry', entry.id));
     await syncAndListKcal(restoredDevice, device);
-    device.clock.advanceMs(2 * ONE_MINUTE_MS);
+    device.clock.advanceMs(2 * millisecondsInMinute);
 
     await device.delete('diaryEntry', entry.id);
 

@@ -7,16 +7,11 @@ import {
 } from '../../../src/services/billing/entitlement';
 import { purchasePro } from '../../../src/services/billing/purchases';
 import { createTestServices, type TestServices } from '../../support/createTestServices';
+import { createProServices } from '../../support/proServices';
 
 const NOW = '2027-01-14T08:30:00.000Z';
 
 /** The cached entitlement expires 365 days after the clock's start. */
-async function createProServices() {
-  const services = await createTestServices({ store: 'pro' });
-  await refreshEntitlement(services);
-  return services;
-}
-
 /** Starts a check of the store's current state. The returned function delivers its result. */
 async function startSlowRefresh(services: TestServices) {
   const entitlement = await services.billing.getEntitlement();

@@ -1,20 +1,18 @@
-import { findTargetSetForDate, listTargetSets } from '../../../src/db/repositories/targetSets';
+import { listTargetSets } from '../../../src/db/repositories/targetSets';
 import { ProRequiredError, refreshEntitlement } from '../../../src/services/billing/entitlement';
 import {
   acceptSuggestion,
   dismissSuggestion,
   restoreSuggestion,
 } from '../../../src/services/coach/suggestions';
-import { buildProfile, buildTargetSet } from '../../support/builders';
+import { buildProfile, buildTargetSet, TODAY } from '../../support/builders';
 import {
   createCoachServices,
   listDatesUpTo,
   refreshCoach,
   seedFlatDays,
 } from '../../support/coachData';
-import { storeRecords } from '../../support/storedRecords';
-
-const TODAY = '2027-01-14';
+import { findStoredTargetSet, storeRecords } from '../../support/storedRecords';
 
 /** 1,560 kcal is pending against a target of 2,000. */
 async function createPendingServices(options = {}) {
@@ -26,8 +24,6 @@ async function createPendingServices(options = {}) {
 }
 
 const readAdvice = async (services) => (await refreshCoach(services)).advice;
-const readTargetSet = (services, date) =>
-  services.database.read((connection) => findTargetSetForDate(connection, date));
 
 function changeTarget(services, overrides) {
   const createdAt = `${TODAY}T23:00:00.000Z`;
@@ -56,15 +52,18 @@ describe('acceptSuggestion', () => {
   it('creates a coach TargetSet that is effective from today', async () => {
     const services = await createPendingServices();
     await acceptSuggestion(services);
-    expect(await readTargetSet(services, TODAY)).toMatchObject({ kcal: 1560, origin: 'coach' });
-    expect(await readTargetSet(services, '2027-01-13')).toMatchObject({ kcal: 2000 });
+    expect(await findStoredTargetSet(services, TODAY)).toMatchObject({
+      kcal: 1560,
+      origin: 'coach',
+    });
+    expect(await findStoredTargetSet(services, '2027-01-13')).toMatchObject({ kcal: 2000 });
   });
 
   it('supersedes a target that a faster clock created today', async () => {
     const services = await createPendingServices();
     await changeTarget(services, { kcal: 2500 });
     await acceptSuggestion(services);
-    expect((await readTargetSet(services, TODAY)).kcal).toBe(1560);
+    expect((await findStoredTargetSet(services, TODAY)).kcal).toBe(1560);
   });
 
   it('creates one TargetSet when it is called twice', async () => {

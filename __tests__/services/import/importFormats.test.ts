@@ -21,7 +21,7 @@ describe('export files of other apps', () => {
     expect(parseFixture(name).source).toBe(source);
   });
 
-  it('reads MyFitnessPal meal totals and files a custom meal under snacks', () => {
+  it('reads MyFitnessPal meal totals and maps a custom meal to snacks', () => {
     expect(parseFixture('myFitnessPalNutrition').entries).toMatchObject([
       { date: '2026-12-12', meal: 'breakfast', kcal: 420.5, protein: 21.4, carbs: 55.2, fat: 12 },
       { date: '2026-12-12', meal: 'dinner', kcal: 1320, name: null },

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { and, eq } from 'drizzle-orm';
 import fc from 'fast-check';
 
@@ -31,7 +32,6 @@ const { createSignedInDevice } = setUpTestServer();
 
 const DEVICE_COUNT = 3;
 const STEP_COUNT = 150;
-const DAY_MS = 86_400_000;
 
 const getDate = (recordIndex: number) => shiftDate('2027-01-01', recordIndex);
 const getId = (recordIndex: number) => deriveId(`record:${recordIndex}`);
@@ -65,7 +65,7 @@ const editArbitrary = fc.record({
 const stepArbitrary = fc.record({
   deviceIndex: fc.nat(DEVICE_COUNT - 1),
   // Zero is frequent, because equal clocks produce equal `updatedAt` values.
-  clockOffsetMs: fc.constantFrom(0, 0, 0, 1, 60_000, DAY_MS, -DAY_MS),
+  clockOffsetMs: fc.constantFrom(0, 0, 0, 1, 60_000, millisecondsInDay, -millisecondsInDay),
   edit: editArbitrary,
   event: fc.constantFrom(
     'none',

@@ -1,8 +1,8 @@
-import { findTargetSetForDate } from '../../../src/db/repositories/targetSets';
 import { shiftDate } from '../../../src/domain/dates';
 import { getToday } from '../../../src/services/clock';
 import { resolveSetupConflict } from '../../../src/services/sync/setupConflict';
 import { buildEntry, buildProfile, buildTargetSet, buildWeighIn } from '../../support/builders';
+import { findStoredTargetSet } from '../../support/storedRecords';
 import { dropResponse, interceptRequests } from '../../support/sync/interceptRequests';
 import { setUpTestServer } from '../../support/sync/setUpTestServer';
 import { createEmail, type SyncDevice } from '../../support/sync/syncDevice';
@@ -31,9 +31,7 @@ async function saveSetup(
 
 async function readSetup(device: SyncDevice) {
   const [profile] = await device.list('profile');
-  const targetSet = await device.services.database.read((connection) =>
-    findTargetSetForDate(connection, getToday(device.clock)),
-  );
+  const targetSet = await findStoredTargetSet(device.services, getToday(device.clock));
   return { heightCm: profile?.heightCm, kcal: targetSet?.kcal };
 }
 

@@ -1,12 +1,11 @@
 import { summarizeIntake } from '../../../src/domain/intakeSummary';
 import { setDayIncomplete } from '../../../src/services/coach/dayStatus';
 import { listIntakeDays } from '../../../src/services/trends/intakeDays';
-import { buildEntry, buildTargetSet } from '../../support/builders';
+import { buildEntry, buildTargetSet, TODAY } from '../../support/builders';
 import { createCoachServices, listDatesUpTo } from '../../support/coachData';
 import { runInTimeZone } from '../../support/runInTimeZone';
 import { storeRecords } from '../../support/storedRecords';
 
-const TODAY = '2027-01-14';
 const WEEK = { startDate: '2027-01-08', endDate: TODAY };
 
 /** Four days of 2,100 kcal and 100 g of protein that end yesterday, plus `extraEntries`. */
@@ -46,7 +45,7 @@ describe('summarizeIntake', () => {
     expect(kcal).toEqual({ eaten: 2100, target: 2000, dayCount: 4 });
   });
 
-  it('leaves out a day that is marked incomplete', async () => {
+  it('excludes a day that is marked incomplete', async () => {
     const services = await createServicesWith();
     await setDayIncomplete(services, '2027-01-13', true);
     expect((await readSummary(services)).kcal.dayCount).toBe(3);

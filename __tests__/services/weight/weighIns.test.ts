@@ -5,11 +5,10 @@ import {
   listWeighInHistory,
   loadWeightOverview,
 } from '../../../src/services/weight/weightOverview';
-import { buildWeighIn } from '../../support/builders';
+import { buildWeighIn, TODAY } from '../../support/builders';
 import { createCoachServices, listDatesUpTo } from '../../support/coachData';
 import { storeRecords } from '../../support/storedRecords';
 
-const TODAY = '2027-01-14';
 const YESTERDAY = '2027-01-13';
 
 async function createServicesWith(kgByDate: Record<string, number>) {

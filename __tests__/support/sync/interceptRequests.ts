@@ -25,6 +25,11 @@ export function interceptRequests(
   return requests;
 }
 
+/** Gives every estimate request this response, without a server. Returns the requests. */
+export function respondToEstimate(body: unknown, status = 200): Request[] {
+  return interceptRequests('POST /estimate', async () => Response.json(body, { status }));
+}
+
 /** The server handles the request, and the connection breaks before the response arrives. */
 export const dropResponse: RequestHandler = async (send) => {
   await (await send()).text();

@@ -2,7 +2,7 @@ import { createTransport } from 'nodemailer';
 import { getErrorCode } from '../db/errors.js';
 import { CODE_LIFETIME_MINUTES, type SignInCode } from './signInCodeStore.js';
 
-/** Per SMTP step. Nodemailer's defaults are minutes, and the app gives up after 15 s. */
+/** Per SMTP step. Nodemailer's defaults are minutes, and the app times out after 15 s. */
 const SMTP_TIMEOUT_MS = 10_000;
 
 export interface Mailer {

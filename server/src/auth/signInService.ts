@@ -19,7 +19,7 @@ export const DEFAULT_SIGN_IN_LIMITS: SignInLimits = {
   resendInterval: { maxCount: 1, windowMs: MINUTE_MS },
   sendsPerEmail: { maxCount: 5, windowMs: HOUR_MS },
   failuresPerEmail: { maxCount: 20, windowMs: DAY_MS },
-  // Generous, because phones share their carrier's addresses.
+  // High, because phones share their carrier's IP addresses.
   requestsPerIp: { maxCount: 60, windowMs: MINUTE_MS },
 };
 

@@ -7,7 +7,7 @@ import type { Health } from './schemas.js';
 
 const QUERY_TIMEOUT_MS = 3_000;
 
-/** A query on a connection whose peer has vanished can wait for minutes. */
+/** A query on a connection whose peer is unreachable can wait for minutes. */
 async function rejectAfterTimeout(): Promise<never> {
   await setTimeout(QUERY_TIMEOUT_MS, undefined, { ref: false });
   throw new Error(`The health query exceeded ${QUERY_TIMEOUT_MS} ms`);

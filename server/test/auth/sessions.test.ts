@@ -26,7 +26,7 @@ describe('tokens', () => {
     ['delete', '/sync'],
     ['delete', '/account'],
     ['get', '/entitlement'],
-  ] as const)('%s %s answers 401 without a valid token', async ([method, path], { server }) => {
+  ] as const)('%s %s returns 401 without a valid token', async ([method, path], { server }) => {
     await server.http[method](path).expect(401);
     await createApiClient(server.url, { token: 'unknown' }).http[method](path).expect(401);
   });

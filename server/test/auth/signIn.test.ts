@@ -29,7 +29,7 @@ describe('delivery over SMTP', () => {
     await server.verifyCode(email, smtp.messages[0]?.code ?? '').expect(200);
   });
 
-  it('answers 503 when the SMTP server rejects the message', async ({ testDatabase }) => {
+  it('returns 503 when the SMTP server rejects the message', async ({ testDatabase }) => {
     const { smtp, server, email } = await startWithSmtp(testDatabase);
     smtp.isRejecting = true;
 
@@ -69,7 +69,7 @@ describe('addresses', () => {
     expect(second.userId).toBe(first.userId);
   });
 
-  it('answers a known and an unknown address identically', async ({ server }) => {
+  it('responds to a known and an unknown address identically', async ({ server }) => {
     const { email } = await server.signIn();
 
     const known = await server.requestCode(email).expect(204);

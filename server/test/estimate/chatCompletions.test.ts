@@ -110,7 +110,7 @@ describe('the upstream response', () => {
   it.for<[string, Responder]>([
     ['never starts', () => undefined],
     ['stalls after its headers', (response) => response.write('{"choices":')],
-  ])('answers 504 when it %s', async ([, respond], { startWithUpstream }) => {
+  ])('returns 504 when it %s', async ([, respond], { startWithUpstream }) => {
     const { postEstimate } = await startWithUpstream(respond, { timeoutMs: 200 });
     const response = await postEstimate().expect(504);
 
@@ -138,7 +138,7 @@ describe('the upstream response', () => {
     ],
     ['a missing field', createContentResponder('{"ingredients":[{"name":"Rice"}]}')],
     ['a redirect', (response) => response.writeHead(307, { Location: '/moved' }).end()],
-  ])('answers 502 to %s', async ([, respond], { startWithUpstream }) => {
+  ])('returns 502 for %s', async ([, respond], { startWithUpstream }) => {
     const { postEstimate } = await startWithUpstream(respond);
     const response = await postEstimate().expect(502);
 
@@ -146,7 +146,7 @@ describe('the upstream response', () => {
   });
 
   it.for([400, 401, 402, 429, 500, 503])(
-    'answers 502 to status %i',
+    'returns 502 for status %i',
     async (status, { startWithUpstream }) => {
       const { postEstimate } = await startWithUpstream((response) =>
         response.writeHead(status).end(),

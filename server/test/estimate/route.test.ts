@@ -24,11 +24,11 @@ describe('access to POST /estimate', () => {
     ['no credentials', {}, 402],
     ['an expired receipt', { receipt: buildReceipt(Date.now() - 1) }, 402],
     ['a revoked token', { token: 'revoked' }, 401],
-  ] as const)('answers %s', async ([, credentials, expectedStatus], { server }) => {
+  ] as const)('returns %s', async ([, credentials, expectedStatus], { server }) => {
     await postEstimate(server.url, credentials).expect(expectedStatus);
   });
 
-  it('answers 402 to a free account that claims Pro', async ({ server, user }) => {
+  it('returns 402 for a free account that claims Pro', async ({ server, user }) => {
     await postEstimate(server.url, user, { ...DESCRIPTION, pro: true }).expect(402);
   });
 
@@ -50,7 +50,7 @@ describe('access to POST /estimate', () => {
     await postEstimate(server.url, { receipt: buildReceipt() }).expect(200);
   });
 
-  it('answers 503 when no estimator is configured', async ({ testDatabase }) => {
+  it('returns 503 when no estimator is configured', async ({ testDatabase }) => {
     const { url } = await startTestServer(testDatabase, { mealEstimator: undefined });
     const response = await postEstimate(url, { receipt: buildReceipt() }).expect(503);
 
@@ -69,7 +69,7 @@ describe('the body of POST /estimate', () => {
     ['neither field', {}, 400],
     ['both fields', { text: 'egg', imageBase64: 'AAAA' }, 400],
     ['a photo over 4 MiB', { imageBase64: 'A'.repeat(4 * 1024 * 1024) }, 413],
-  ])('answers %s', async ([, body, expectedStatus], { server }) => {
+  ])('returns %s', async ([, body, expectedStatus], { server }) => {
     await postEstimate(server.url, { receipt: buildReceipt() }, body).expect(expectedStatus);
   });
 });

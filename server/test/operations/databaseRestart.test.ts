@@ -21,7 +21,7 @@ describe('a database restart', () => {
     expect(await user.pullAll()).toEqual([record]);
   });
 
-  it('answers 503 to a push in flight and accepts the next', async ({
+  it('returns 503 for a push in flight and accepts the next', async ({
     testDatabase,
     server,
     user,
@@ -75,7 +75,7 @@ describe('a database restart', () => {
     await server.http.get('/health').expect(503);
   });
 
-  it('answers 503, not 401, while PostgreSQL is down', async ({ user }) => {
+  it('returns 503, not 401, while PostgreSQL is down', async ({ user }) => {
     const server = await startTestServer({ url: 'postgresql://user@%2Fnonexistent/trendplate' });
 
     await server.http.get('/sync').auth(user.token, { type: 'bearer' }).expect(503);

@@ -5,7 +5,7 @@ import { it } from '../support/fixtures.js';
 
 describe('HTTP', () => {
   it.for(OPERATIONS)(
-    'answers an empty $method $path with a documented status',
+    'responds to an empty $method $path with a documented status',
     async ({ method, path, responses }, { server }) => {
       const response = await fetch(server.url + path, { method: method.toUpperCase() });
 
@@ -24,7 +24,7 @@ describe('HTTP', () => {
     expect(headers).not.toHaveProperty('x-powered-by');
   });
 
-  it.for(['/unknown', '/%E0%A4%A'])('answers %s with a JSON 404', async (path, { server }) => {
+  it.for(['/unknown', '/%E0%A4%A'])('responds to %s with a JSON 404', async (path, { server }) => {
     const response = await server.http.get(path).expect(404);
 
     expect(errorResponseSchema.parse(response.body).error.code).toBe('not_found');
@@ -39,7 +39,7 @@ describe('HTTP', () => {
     ['corrupt gzip', { 'Content-Encoding': 'gzip' }, '{}', 400],
     ['a body over the limit', {}, JSON.stringify({ email: 'x'.repeat(5000) }), 413],
   ])(
-    'answers %s with a 4xx that names the field',
+    'responds to %s with a 4xx that names the field',
     async ([, headers, body, expectedStatus], { server }) => {
       const response = await server.http
         .post('/auth/request')

@@ -4,7 +4,7 @@ import { executeMaintenanceStatement, getDatabaseName } from '../../dev/localDat
 import type { ApiClient } from './apiClient.js';
 import { buildRecord } from './records.js';
 
-/** Ends the connections to this one database as a restart would, leaving other databases alone. */
+/** Ends the connections to this one database as a restart would, without affecting other databases. */
 export function terminateBackends(databaseUrl: string): Promise<void> {
   const name = pg.escapeLiteral(getDatabaseName(databaseUrl));
   return executeMaintenanceStatement(

@@ -20,7 +20,7 @@ describe('last write wins', () => {
   it.for([
     ['an earlier', -1],
     ['an equal', 0],
-  ] as const)('answers %s updatedAt with the stored record', async ([, offsetMs], { user }) => {
+  ] as const)('responds to %s updatedAt with the stored record', async ([, offsetMs], { user }) => {
     await user.push([record]);
 
     expect(await user.push([buildEdit(record, { kg: 71 }, offsetMs)])).toEqual([

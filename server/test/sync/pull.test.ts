@@ -79,7 +79,7 @@ describe('GET /sync', () => {
 });
 
 describe('two instances', () => {
-  it('never hides a concurrently pushed record from a paging reader', async ({
+  it('returns every concurrently pushed record to a paging reader', async ({
     testDatabase,
     server,
     user,

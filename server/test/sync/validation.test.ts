@@ -123,7 +123,7 @@ describe('invalid pushes', () => {
     ['syncGeneration', { syncGeneration: 1.5, records: [] }],
     ['records', { syncGeneration: 1, records: {} }],
     ['body', []],
-  ])('answers 400 and names %s (case %#)', async ([field, body], { user }) => {
+  ])('returns 400 and names %s (case %#)', async ([field, body], { user }) => {
     const response = await user.http.post('/sync').send(body).expect(400);
 
     expect(response.body.error.message).toMatch(new RegExp(`^${field}: `));
@@ -132,7 +132,7 @@ describe('invalid pushes', () => {
   it.for([
     ['501 records', buildRecords(501)],
     ['a body over 8 MiB', ['x'.repeat(8 * 1024 * 1024)]],
-  ] as const)('answers 413 to %s', async ([, records], { user }) => {
+  ] as const)('returns 413 for %s', async ([, records], { user }) => {
     const response = await user.http.post('/sync').send({ syncGeneration: 1, records }).expect(413);
 
     expect(response.body.error.code).toBe('payload_too_large');

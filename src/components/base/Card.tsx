@@ -16,7 +16,7 @@ export function Card({ isHighlighted, style, ...props }: CardProps) {
   return <View {...props} style={[styles.card, isHighlighted && styles.highlighted, style]} />;
 }
 
-export function RowDivider() {
+function RowDivider() {
   return <Divider width={1} color={useColors().divider} style={useStyles().divider} />;
 }
 

@@ -26,7 +26,7 @@ import { useCountdown } from './useCountdown';
 
 export function CodeStep({ email, onBack }: { email: string; onBack: () => void }) {
   const services = useServices();
-  const countdown = useCountdown(RESEND_INTERVAL_SECONDS);
+  const { remainingSeconds, restartCountdown } = useCountdown(RESEND_INTERVAL_SECONDS);
   const [code, setCode] = useState('');
   const [codeError, setCodeError] = useState<string>();
   const [failure, setFailure] = useState<ApiFailure | null>(null);
@@ -53,7 +53,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
     setFailure(result.ok ? null : result.failure);
     if (!result.ok) return;
     changeCode('');
-    countdown.restart();
+    restartCountdown();
     showToast(getText('account.code.resent'));
   });
 
@@ -76,10 +76,10 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
       <Card>
         <CodeField code={code} error={codeError} onChange={changeCode} />
       </Card>
-      {countdown.remainingSeconds > 0 ? (
+      {remainingSeconds > 0 ? (
         <Column justify="center" style={{ minHeight: MIN_TOUCH_TARGET }}>
           <Text color="textSecondary" align="center" isTabular>
-            {getText('account.code.resendIn', { seconds: countdown.remainingSeconds })}
+            {getText('account.code.resendIn', { seconds: remainingSeconds })}
           </Text>
         </Column>
       ) : (

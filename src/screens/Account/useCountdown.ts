@@ -24,10 +24,10 @@ export function useCountdown(durationSeconds: number) {
     return () => clearInterval(intervalId);
   }, [clock, deadline, isRunning]);
 
-  function restart(): void {
+  function restartCountdown(): void {
     setDeadline(addSeconds(clock.getNow(), durationSeconds));
     setRemainingSeconds(durationSeconds);
   }
 
-  return { remainingSeconds, restart };
+  return { remainingSeconds, restartCountdown };
 }

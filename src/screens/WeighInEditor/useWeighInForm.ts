@@ -55,7 +55,7 @@ export function useWeighInForm(weighIn: WeighIn | null, unit: WeightUnit) {
 
   const saveAction = useAction(
     form.handleSubmit(async (values) => {
-      // The field shows a rounded value, which must not replace a weight that was left alone.
+      // The field shows a rounded value, which must not replace an unedited weight.
       const kg = weighIn && !dirtyFields.weight ? weighIn.kg : values.weight;
       const input = { date: values.date, kg, previousDate: weighIn?.date };
       const result = await saveWeighIn(services, { ...input, isConfirmed: !!weighIn && !isDirty });

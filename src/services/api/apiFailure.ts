@@ -23,7 +23,7 @@ const DEFAULT_RETRY_AFTER_SECONDS = 60;
 
 const invalidCodeBodySchema = z.object({ error: z.object({ code: z.literal('invalid_code') }) });
 
-/** Goes by the status, because a proxy's error response has no JSON body. */
+/** Uses the HTTP status, because a proxy's error response has no JSON body. */
 export function parseApiFailure(response: Response, body: unknown): ApiFailure {
   switch (response.status) {
     case 400:

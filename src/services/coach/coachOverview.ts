@@ -17,7 +17,7 @@ import { calculateFormulaExpenditure } from '../../domain/targets';
 import { findTrendAt } from '../../domain/trend';
 import { evaluateCoach, type CoachEvaluation } from './evaluateCoach';
 
-export type CoachAdvice =
+type CoachAdvice =
   | { status: 'pending'; recommendation: Recommendation; daysLeft: number }
   | { status: 'onTarget'; recommendation: Recommendation }
   | { status: 'accepted' | 'dismissed' | 'expired'; suggestion: Suggestion }

@@ -14,7 +14,7 @@ import {
 } from '../../domain/expenditure';
 import { smoothWeighIns, type SmoothedWeighIn } from '../../domain/trend';
 
-export interface ReviewableIntake extends DailyIntake {
+interface ReviewableIntake extends DailyIntake {
   /** True once the user has said whether the day is complete. */
   isReviewed: boolean;
 }
@@ -65,7 +65,7 @@ export function estimateWeek(inputs: EstimateInputs, weekStart: LocalDate): Expe
   return estimateFromTrend(date, smoothedWeighIns, dailyIntakes);
 }
 
-export const HISTORY_WEEK_COUNT = 12;
+const HISTORY_WEEK_COUNT = 12;
 
 /** One estimate a week, oldest first, ending with the current week. */
 export async function listWeeklyEstimates(

@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { LocalDate } from '../../domain/dates';
 
-export interface DatePickerTheme {
+interface DatePickerTheme {
   colorScheme: 'light' | 'dark';
   backdrop: string;
   surface: string;

@@ -62,7 +62,7 @@ const COLUMN_RULES = {
 
 export type Field = keyof typeof COLUMN_RULES;
 
-export interface Column {
+interface Column {
   index: number;
   unit: Unit | null;
 }

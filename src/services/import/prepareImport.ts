@@ -12,7 +12,7 @@ import type { Services } from '../services';
 import type { ParsedEntry, ParsedFile, RowOrigin, SkippedRow } from './importTypes';
 import { ROWS_PER_SLICE } from './slicing';
 
-export interface Candidate<Record> {
+interface Candidate<Record> {
   origin: RowOrigin;
   record: Record;
 }

@@ -6,7 +6,7 @@ import { parseSyncRecord, type SyncRecord } from './syncRecord';
 
 /**
  * Stores each record whose `updatedAt` is at least the local one, so the server wins a tie. A tie
- * with a clean record is the device's own push coming back. It is skipped unless
+ * with a clean record is the device's own push, pulled again. It is skipped unless
  * `rewritesUnchanged`, which lets an upgraded app fill the columns that it added.
  */
 export async function adoptRecords(

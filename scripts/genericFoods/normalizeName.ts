@@ -32,7 +32,7 @@ export function hasBrand(description: string): boolean {
   return /[A-Z]{3}/.test(description.replaceAll('USDA', ''));
 }
 
-export function tidyName(description: string): string {
+export function normalizeName(description: string): string {
   const name = REPLACEMENTS.reduce(
     (text, [pattern, replacement]) => text.replace(pattern, replacement),
     description.trim(),

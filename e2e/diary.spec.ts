@@ -3,6 +3,7 @@ import { getMeal, getSheet, getSummary } from './support/diary';
 import { expect, test } from './support/fixtures';
 import { fillFields } from './support/foods';
 import { openApp } from './support/openApp';
+import { swipeLeft } from './support/swipeLeft';
 
 async function openQuantityStep(page, meal, query, foodName) {
   await page.getByRole('button', { name: `Add to ${meal}` }).click();
@@ -74,11 +75,7 @@ test('a new user finds a logged food and a planned dinner after a restart', asyn
 test('a swipe deletes an entry', async ({ page }) => {
   await openApp(page, { sample: 'week1' });
   const row = getMeal(page, 'Breakfast').getByRole('button', { name: /Overnight oats/ });
-  const { x, y, width, height } = await row.boundingBox();
-  await page.mouse.move(x + width - 20, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + 40, y + height / 2, { steps: 12 });
-  await page.mouse.up();
+  await swipeLeft(row);
 
   await expect(page.getByText('Overnight oats removed')).toBeVisible();
   await expect(getSummary(page)).toHaveAccessibleName(/^740 of/);

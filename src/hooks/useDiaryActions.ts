@@ -4,6 +4,7 @@ import { shiftDate, type LocalDate } from '../domain/dates';
 import { getLastPlannableDate } from '../domain/diary';
 import type { DiaryEntry } from '../domain/records/diaryEntry';
 import { formatRelativeDate } from '../localization/formatDates';
+import { formatKcal } from '../localization/formatNumbers';
 import { getText } from '../localization/text';
 import { copyEntries, deleteEntries, updateEntries } from '../services/diary/editEntries';
 import type { DiaryChange } from '../services/diary/insertEntries';
@@ -13,6 +14,11 @@ import { runAction } from './useAction';
 
 type ChangeName =
   'added' | 'addedOnDate' | 'planned' | 'removed' | 'eaten' | 'updated' | 'copied' | 'moved';
+
+/** An unnamed quick add is identified by its energy. */
+function describeEntry({ name, kcal }: DiaryEntry): string {
+  return name === getText('quickAdd.title') ? formatKcal(kcal) : name;
+}
 
 /** Diary changes that end with a haptic and a toast that offers Undo. */
 export function useDiaryActions() {
@@ -24,7 +30,7 @@ export function useDiaryActions() {
     if (!firstEntry) return;
     const message = getText(`diaryChanges.${changeName}`, {
       count: entries.length,
-      name: firstEntry.name,
+      name: describeEntry(firstEntry),
       meal: getText(`meals.${firstEntry.meal}`),
       date: formatRelativeDate(firstEntry.date, today),
     });

@@ -26,6 +26,11 @@ describe('TodayScreen', () => {
     expect(within(await findSummary('300')).getByText('500 kcal planned')).toBeOnTheScreen();
   });
 
+  it('states a macro that no entry has as unknown', async () => {
+    await renderDiary({ diaryEntry: [buildEntry({ protein: null })] });
+    expect(await findSummary('200')).toHaveAccessibleName(/Protein unknown of/);
+  });
+
   it('states an exceeded target neutrally', async () => {
     await renderDiary({ diaryEntry: [buildEntry({ kcal: 2220 })] });
     expect(await screen.findByText('120 kcal over')).toBeOnTheScreen();

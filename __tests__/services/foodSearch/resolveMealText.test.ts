@@ -61,6 +61,8 @@ describe('resolveMealText', () => {
     ['rice, brown', 'Brown rice, cooked'],
     ['soup, tomato', 'Tomato soup'],
     ['cheese, feta', 'Feta'],
+    ['fruit, apple', 'Apple'],
+    ['nuts, almonds', 'Almonds'],
     ['fish, salmon', 'Salmon, cooked'],
     ["McDonald's, french fries", "McDonald's, french fries"],
     ['Soup, chicken vegetable, canned, condensed', 'Soup, chicken vegetable, canned, condensed'],

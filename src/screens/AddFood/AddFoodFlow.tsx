@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
@@ -38,7 +37,7 @@ export function AddFoodFlow({ request }: { request: AddFoodRequest }) {
   }
 
   const goBack = () => leaveStep(exitStep);
-  useAndroidBack(useIsFocused(), goBack);
+  useAndroidBack(true, goBack);
 
   const stepProps = {
     destination: entryDestination ?? browseDestination,

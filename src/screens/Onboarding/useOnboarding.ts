@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -40,7 +39,7 @@ export function useOnboarding() {
     setStep(STEPS[STEPS.indexOf(step) + offset] ?? step);
   }
 
-  useAndroidBack(useIsFocused() && step !== 'welcome', () => moveStep(-1));
+  useAndroidBack(step !== 'welcome', () => moveStep(-1));
 
   const submitBodyAction = useAction(
     bodyStep.form.handleSubmit(({ sex, birthYear, height, weight }) => {

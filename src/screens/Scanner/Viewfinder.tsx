@@ -1,9 +1,9 @@
 import { makeStyles } from '@rneui/themed';
-import { useEffect } from 'react';
-import { AccessibilityInfo, ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { Row } from '../../components/base/Stack';
 import { Text } from '../../components/base/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getText } from '../../localization/text';
 import { fixedColors } from '../../theme/colors';
 import { radii } from '../../theme/tokens';
@@ -24,7 +24,7 @@ export function Viewfinder(props: ViewfinderProps) {
   const statusText = getStatusText(props);
   const hasProblem = props.problem !== null && !props.isLookingUp;
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(statusText), [statusText]);
+  useAnnouncement(statusText);
 
   return (
     <View style={styles.container}>

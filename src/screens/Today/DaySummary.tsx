@@ -22,8 +22,13 @@ const RING_SIZE = 136;
 
 interface MacroProgress {
   macro: Macro;
-  eaten: number;
+  /** Null if no eaten entry has a value. */
+  eaten: number | null;
   target: number;
+}
+
+function formatEaten(eaten: number | null): string {
+  return eaten === null ? getText('nutrients.unknown') : formatNumber(eaten);
 }
 
 function MacroBar({ macro, eaten, target }: MacroProgress) {
@@ -32,11 +37,11 @@ function MacroBar({ macro, eaten, target }: MacroProgress) {
       <Row wraps justify="space-between">
         <Text variant="captionStrong">{getText(`nutrients.${macro}`)}</Text>
         <Caption isTabular>
-          <Text variant="captionStrong">{formatNumber(eaten)}</Text>
+          <Text variant="captionStrong">{formatEaten(eaten)}</Text>
           {getText('today.macroTarget', { target: formatGrams(target) })}
         </Caption>
       </Row>
-      <ProgressBar fraction={eaten / target} color={macro} />
+      <ProgressBar fraction={(eaten ?? 0) / target} color={macro} />
     </Column>
   );
 }
@@ -44,7 +49,7 @@ function MacroBar({ macro, eaten, target }: MacroProgress) {
 function describeMacro({ macro, eaten, target }: MacroProgress): string {
   return getText('today.macroProgress', {
     macro: getText(`nutrients.${macro}`),
-    eaten: formatNumber(eaten),
+    eaten: eaten === null ? getText('today.unknownGrams') : formatNumber(eaten),
     target: formatGrams(target),
   });
 }
@@ -58,7 +63,7 @@ export function DaySummary({ day: { date, entries, targets } }: { day: Day }) {
   const balance = formatBalanceParts(targets.kcal, eaten.kcal);
   const macros = MACROS.map((macro) => ({
     macro,
-    eaten: eaten[macro] ?? 0,
+    eaten: eaten[macro],
     target: getTargetGrams(targets)[macro],
   }));
   const label = getText('today.summary', {

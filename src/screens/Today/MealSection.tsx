@@ -1,9 +1,10 @@
 import { makeStyles } from '@rneui/themed';
-import Animated, { FadeIn, LinearTransition } from 'react-native-reanimated';
+import Animated, { FadeIn, LayoutAnimationConfig, LinearTransition } from 'react-native-reanimated';
 
 import { IconButton } from '../../components/base/IconButton';
 import { Row } from '../../components/base/Stack';
 import { Caption, Heading } from '../../components/base/Text';
+import type { LocalDate } from '../../domain/dates';
 import { filterByStatus, sumEntries, type Destination } from '../../domain/diary';
 import type { DiaryEntry } from '../../domain/records/diaryEntry';
 import { joinDetails } from '../../localization/formatAmounts';
@@ -21,6 +22,8 @@ const LAYOUT = LinearTransition.duration(ANIMATION_DURATION_MS);
 interface MealSectionProps {
   destination: Destination;
   entries: DiaryEntry[];
+  /** Differs from `destination.date` while that day loads. */
+  entriesDate: LocalDate;
   /** What was eaten at this meal on the day before. */
   previousEntries: DiaryEntry[];
 }
@@ -35,7 +38,12 @@ function formatSubtotal(entries: DiaryEntry[]): string {
   );
 }
 
-export function MealSection({ destination, entries, previousEntries }: MealSectionProps) {
+export function MealSection({
+  destination,
+  entries,
+  entriesDate,
+  previousEntries,
+}: MealSectionProps) {
   const styles = useStyles();
   const { showMealMenu } = useEntryMenus();
   const meal = getText(`meals.${destination.meal}`);
@@ -65,11 +73,13 @@ export function MealSection({ destination, entries, previousEntries }: MealSecti
           onPress={() => openAddFood({ name: 'browse' }, destination)}
         />
       </Row>
-      {entries.map((entry) => (
-        <Animated.View key={entry.id} entering={ENTERING} layout={LAYOUT}>
-          <EntryRow entry={entry} />
-        </Animated.View>
-      ))}
+      <LayoutAnimationConfig key={entriesDate} skipEntering>
+        {entries.map((entry) => (
+          <Animated.View key={entry.id} entering={ENTERING} layout={LAYOUT}>
+            <EntryRow entry={entry} />
+          </Animated.View>
+        ))}
+      </LayoutAnimationConfig>
       {!hasEntries && previousEntries.length > 0 && (
         <RepeatMealButton destination={destination} previousEntries={previousEntries} />
       )}

@@ -1,5 +1,3 @@
-import { LayoutAnimationConfig } from 'react-native-reanimated';
-
 import { LoadingState } from '../../components/feedback/LoadingState';
 import { Notice } from '../../components/feedback/Notice';
 import { Column } from '../../components/base/Stack';
@@ -31,18 +29,18 @@ export function TodayScreen() {
             <DaySummary day={day} />
             {day.isIncomplete && <Notice message={getText('today.incompleteNotice')} />}
             {day.entries.length === 0 && <EmptyDayCard date={selectedDate} />}
-            <LayoutAnimationConfig key={day.date} skipEntering>
-              <Column gap="md">
-                {MEALS.map((meal) => (
-                  <MealSection
-                    key={meal}
-                    destination={{ date: selectedDate, meal }}
-                    entries={filterByMeal(day.entries, meal)}
-                    previousEntries={filterByMeal(previousEntries, meal)}
-                  />
-                ))}
-              </Column>
-            </LayoutAnimationConfig>
+
+            <Column gap="md">
+              {MEALS.map((meal) => (
+                <MealSection
+                  key={meal}
+                  destination={{ date: selectedDate, meal }}
+                  entriesDate={day.date}
+                  entries={filterByMeal(day.entries, meal)}
+                  previousEntries={filterByMeal(previousEntries, meal)}
+                />
+              ))}
+            </Column>
           </>
         ) : (
           <LoadingState />

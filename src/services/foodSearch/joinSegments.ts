@@ -43,17 +43,19 @@ function isInCategory({ category }: Food, query: string): boolean {
   return categoryStems.join() === splitIntoStems(query).join();
 }
 
+async function findExactMatch(foodSearch: FoodSearch, query: string) {
+  return (await foodSearch.findMatches(query)).find(isExactMatch);
+}
+
 /** Tells a description ("egg, boiled") from a second food ("egg, toast"). */
 async function describesSameFood(foodSearch: FoodSearch, query: string, nextQuery: string) {
   const joinedQuery = `${query}, ${nextQuery}`;
   const joinedMatches = await foodSearch.findMatches(joinedQuery);
   if (joinedMatches.length === 0) return false;
 
-  const findExactMatch = async (text: string) =>
-    (await foodSearch.findMatches(text)).find(isExactMatch);
-  const nextMatch = await findExactMatch(nextQuery);
+  const nextMatch = await findExactMatch(foodSearch, nextQuery);
   // "Bread, egg" is in the table, but someone who types two foods' names means both.
-  const isAmbiguous = nextMatch && (await findExactMatch(query));
+  const isAmbiguous = nextMatch && (await findExactMatch(foodSearch, query));
   const startsName = joinedMatches.some(
     (match) =>
       toPhrase(match.food.name).startsWith(toPhrase(joinedQuery)) &&
@@ -73,6 +75,19 @@ function joinPair(first: MealTextSegment, second: MealTextSegment): MealTextSegm
     query: [first.query, second.query].filter(Boolean).join(', '),
     typedAmount: first.typedAmount ?? second.typedAmount,
   };
+}
+
+/** Drops a category from the query, so that "fruit, apple" is not "Fruit butters, apple". */
+async function joinDescription(
+  foodSearch: FoodSearch,
+  first: MealTextSegment,
+  second: MealTextSegment,
+) {
+  const joined = joinPair(first, second);
+  const match = first.query && second.query && (await findExactMatch(foodSearch, second.query));
+  if (!match || !isInCategory(match.food, first.query)) return joined;
+  const isName = await findExactMatch(foodSearch, joined.query);
+  return isName ? joined : { ...joined, query: second.query };
 }
 
 async function canJoin(foodSearch: FoodSearch, first: MealTextSegment, second: MealTextSegment) {
@@ -118,7 +133,7 @@ export async function joinSegments(
     const segment = await removeAmountInName(foodSearch, parsedSegment);
     const previous = joinedSegments.at(-1);
     if (previous && (await canJoin(foodSearch, previous, segment))) {
-      joinedSegments.splice(-1, 1, joinPair(previous, segment));
+      joinedSegments.splice(-1, 1, await joinDescription(foodSearch, previous, segment));
     } else {
       joinedSegments.push(segment);
     }

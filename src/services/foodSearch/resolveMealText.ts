@@ -44,8 +44,10 @@ export async function resolveMealText(
   const segments = await joinSegments(foodSearch, parseMealText(text, decimalSeparator));
   const onlySegment = segments.length === 1 ? segments[0] : undefined;
   if (onlySegment && isOrdinaryQuery(onlySegment)) {
-    const query = onlySegment.text;
-    return [{ text: query, query, typedAmount: null, foods: await foodSearch.search(query) }];
+    const query = onlySegment.query || onlySegment.text;
+    return [
+      { text: onlySegment.text, query, typedAmount: null, foods: await foodSearch.search(query) },
+    ];
   }
   const parts = await Promise.all(segments.map((segment) => resolveSegment(foodSearch, segment)));
   if (parts.length <= 1 || parts.some(({ foods }) => foods.length > 0)) return parts;

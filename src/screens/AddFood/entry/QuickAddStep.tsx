@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 
-import { Column, Row } from '../../../components/base/Stack';
+import { Column } from '../../../components/base/Stack';
 import { Caption, Heading } from '../../../components/base/Text';
+import { FieldRow } from '../../../components/form/FieldRow';
 import { FormField, NumberField } from '../../../components/form/FormField';
 import { useServices } from '../../../context/ServicesContext';
 import { MACROS } from '../../../domain/nutrition';
@@ -73,7 +74,7 @@ export function QuickAddStep({ entry, ...props }: StepProps & { entry: DiaryEntr
         entry={entry}
       />
       <Column gap="xs">
-        <Row gap="sm" align="flex-start">
+        <FieldRow>
           {MACROS.map((macro) => (
             <NumberField
               key={macro}
@@ -81,10 +82,9 @@ export function QuickAddStep({ entry, ...props }: StepProps & { entry: DiaryEntr
               name={macro}
               label={getText(`nutrients.${macro}`)}
               suffix={getText('units.g')}
-              isFlexible
             />
           ))}
-        </Row>
+        </FieldRow>
         <Caption>{getText('quickAdd.macrosHint')}</Caption>
       </Column>
       <FormField control={control} name="name" label={getText('quickAdd.name')} />

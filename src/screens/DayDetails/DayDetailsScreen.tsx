@@ -1,3 +1,4 @@
+import { Button } from '../../components/base/Button';
 import { Card, ListCard } from '../../components/base/Card';
 import { ListRow } from '../../components/base/ListRow';
 import { Column } from '../../components/base/Stack';
@@ -113,11 +114,16 @@ function DayDetails({ day: { entries, targets } }: { day: Day }) {
   );
 }
 
-export function DayDetailsScreen({ route }: ScreenProps<'DayDetails'>) {
+export function DayDetailsScreen({ navigation, route }: ScreenProps<'DayDetails'>) {
   const day = useDay(route.params.date);
   return (
     <Screen header={<ScreenHeader title={formatDate(route.params.date, 'long')} />}>
       {day ? <DayDetails day={day} /> : <LoadingState />}
+      <Button
+        title={getText('today.menu.targets')}
+        variant="plain"
+        onPress={() => navigation.navigate('Targets')}
+      />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { SAMPLE_BARCODES } from '../dev/standIns/sampleProducts';
-import { openTab, pressButton } from './support/coachActions';
+import { openTab, pressButton } from './support/controls';
 import { getMeal, getSheet } from './support/diary';
 import { expect, test } from './support/fixtures';
 import { scanCode } from './support/foods';

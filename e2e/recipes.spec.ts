@@ -2,10 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { buildAccentedRecipe, buildRecipeNearSizeLimit } from '../__tests__/support/sharedRecipes';
 import { SAMPLE_BARCODES } from '../dev/standIns/sampleProducts';
-import { openTab, pressButton } from './support/coachActions';
+import { fillFields, openTab, pressButton } from './support/controls';
 import { getSheet } from './support/diary';
 import { expect, test } from './support/fixtures';
-import { fillFields } from './support/foods';
 import { openApp } from './support/openApp';
 import { openPantry, scanProduct } from './support/pantry';
 import { captureQrCode, openEstimate, openRecipe, scanContent, scanImage } from './support/recipes';

@@ -9,7 +9,7 @@ import {
   type SharedContent,
 } from '../../src/domain/sharePayload';
 import { buildFood, buildIngredient, buildPantryItem, buildRecipe } from '../support/builders';
-import { buildAccentedRecipe } from '../support/sharedRecipes';
+import { buildAccentedRecipe, encodeText, transferRecipe } from '../support/sharedRecipes';
 
 const RECIPE_DATA = { name: 'Dal', servings: 2, ingredients: [['Lentils', 100, 200, 10, 22, 8]] };
 const FOOD_DATA = { name: 'Skyr', basis: 'g', per100: [63, 11, 4, 0.2] };
@@ -23,20 +23,6 @@ const PANTRY_DATA = {
 
 function createPayloadText(type: string, data: unknown, version = 1): string {
   return JSON.stringify({ version, type, data });
-}
-
-function encodeText(content: SharedContent): string {
-  const payload = encodeSharePayload(content);
-  if (payload.status !== 'ok') throw new Error(`encodeSharePayload returned ${payload.status}`);
-  return payload.text;
-}
-
-function transferRecipe(recipe: Recipe) {
-  const payload = decodeSharePayload(encodeText({ type: 'recipe', recipe }));
-  if (payload.status !== 'ok' || payload.content.type !== 'recipe') {
-    throw new Error(`decodeSharePayload returned ${JSON.stringify(payload)}`);
-  }
-  return payload.content.recipe;
 }
 
 describe('a recipe', () => {

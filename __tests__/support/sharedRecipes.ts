@@ -1,4 +1,10 @@
 import { createIngredient } from '../../src/domain/recipes';
+import type { Recipe } from '../../src/domain/records/recipe';
+import {
+  decodeSharePayload,
+  encodeSharePayload,
+  type SharedContent,
+} from '../../src/domain/sharePayload';
 import { buildIngredient, buildRecipe } from './builders';
 
 const ACCENTED_NAMES = [
@@ -45,4 +51,21 @@ export function buildAccentedRecipe() {
 export function buildRecipeNearSizeLimit() {
   const name = 'Red lentils, '.repeat(15).trim();
   return buildRecipe({ ingredients: Array(9).fill(buildIngredient({ name })) });
+}
+
+export function encodeText(content: SharedContent): string {
+  const payload = encodeSharePayload(content);
+  if (payload.status !== 'ok') throw new Error(`encodeSharePayload returned ${payload.status}`);
+  return payload.text;
+}
+
+/** Returns `content` as the receiving device decodes it. */
+export function transferContent<Content extends SharedContent>(content: Content): Content {
+  const payload = decodeSharePayload(encodeText(content));
+  if (payload.status !== 'ok') throw new Error(`decodeSharePayload returned ${payload.status}`);
+  return payload.content as Content;
+}
+
+export function transferRecipe(recipe: Recipe) {
+  return transferContent({ type: 'recipe', recipe }).recipe;
 }

@@ -1,8 +1,8 @@
 import { SAMPLE_BARCODES } from '../../dev/standIns/sampleProducts';
 import { captureScreen } from '../support/captureScreen';
-import { pressButton } from '../support/coachActions';
+import { fillFields, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { fillFields, scanCode } from '../support/foods';
+import { scanCode } from '../support/foods';
 import { openApp } from '../support/openApp';
 import { openCompare, openPantry, pickFood, scanProduct } from '../support/pantry';
 import { openRecipe } from '../support/recipes';

@@ -6,9 +6,9 @@ import {
   buildRecipeNearSizeLimit,
 } from '../../__tests__/support/sharedRecipes';
 import { captureScreen } from '../support/captureScreen';
-import { openTab, pressButton } from '../support/coachActions';
+import { fillFields, openTab, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { fillFields, openScanner, scanCode } from '../support/foods';
+import { openScanner, scanCode } from '../support/foods';
 import { openApp } from '../support/openApp';
 import { openEstimate, openRecipe, scanContent } from '../support/recipes';
 
@@ -31,7 +31,7 @@ test('Recipes and the editor', async ({ page }) => {
   await captureScreen(page, 'share-qr');
 });
 
-test('A first recipe', async ({ page }) => {
+test('a first recipe', async ({ page }) => {
   await openApp(page, { sample: 'onboarded' });
   await openTab(page, 'Recipes');
   await captureScreen(page, 'recipes-empty');
@@ -48,7 +48,7 @@ test('A first recipe', async ({ page }) => {
   await captureScreen(page, 'ingredient-editor');
 });
 
-test('A recipe from a meal with a quick add', async ({ page }) => {
+test('a recipe from a meal with a quick add', async ({ page }) => {
   await openApp(page, { sample: 'week1' });
   await pressButton(page, 'Quick add');
   await fillFields(page, { Calories: '180' });
@@ -60,7 +60,7 @@ test('A recipe from a meal with a quick add', async ({ page }) => {
   await captureScreen(page, 'ingredient-editor-incomplete');
 });
 
-test('Long names and large numbers in a recipe', async ({ page }) => {
+test('long names and large numbers in a recipe', async ({ page }) => {
   await openApp(page, { sample: 'extremes' });
   await openTab(page, 'Recipes');
   await captureScreen(page, 'recipes-extremes');
@@ -68,7 +68,7 @@ test('Long names and large numbers in a recipe', async ({ page }) => {
   await captureScreen(page, 'recipe-editor-extremes');
 });
 
-test('Import preview', async ({ page }) => {
+test('import preview', async ({ page }) => {
   const recipe = buildAccentedRecipe();
   await openApp(page, { sample: 'onboarded' });
   await scanContent(page, { type: 'recipe', recipe });
@@ -97,7 +97,7 @@ test('Import preview', async ({ page }) => {
   }
 });
 
-test('A recipe at the size limit of a QR code', async ({ page }) => {
+test('a recipe at the size limit of a QR code', async ({ page }) => {
   await openApp(page, { sample: 'onboarded' });
   await scanContent(page, { type: 'recipe', recipe: buildRecipeNearSizeLimit() });
   await pressButton(page, 'Save');
@@ -112,7 +112,7 @@ test('A recipe at the size limit of a QR code', async ({ page }) => {
   await captureScreen(page, 'share-qr-too-large');
 });
 
-test('Estimate from a description', async ({ page }) => {
+test('estimate from a description', async ({ page }) => {
   await openApp(page, { sample: 'onboarded', store: 'pro' });
   await openEstimate(page);
   await captureScreen(page, 'estimate');
@@ -148,7 +148,7 @@ test('Estimate from a description', async ({ page }) => {
   await captureScreen(page, 'estimate-log-offer');
 });
 
-test('Estimate from a photo', async ({ page }) => {
+test('estimate from a photo', async ({ page }) => {
   await openApp(page, { sample: 'onboarded', store: 'pro' });
   // The purchase is cached before the connection is lost.
   await openEstimate(page);

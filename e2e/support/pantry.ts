@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { openTab, pressButton } from './coachActions';
+import { openTab, pressButton } from './controls';
 import { scanCode } from './foods';
 
 export async function openPantry(page: Page): Promise<void> {

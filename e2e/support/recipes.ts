@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { encodeSharePayload, type SharedContent } from '../../src/domain/sharePayload';
-import { openTab, pressButton } from './coachActions';
+import { openTab, pressButton } from './controls';
 import { openScanner, scanCode } from './foods';
 
 export async function openRecipe(page: Page, name: string): Promise<void> {

@@ -1,11 +1,10 @@
+import { EPSILON } from './floatingPoint';
 import { calculateMacroKcal } from './nutrition';
 import type { Food } from './records/food';
 
 export const MAX_GRAMS_PER_100 = 100;
 
 const ENERGY_MISMATCH_TOLERANCE = 0.2;
-/** Absorbs the floating-point error of a sum such as 33.4 + 33.3 + 33.3. */
-const EPSILON = 1e-6;
 
 export type MacrosPer100 = Pick<Food, 'protein100' | 'carbs100' | 'fat100'>;
 

@@ -1,4 +1,5 @@
 import { toBasisQuantity } from './amounts';
+import { EPSILON } from './floatingPoint';
 import { hasImpossibleComposition } from './foodValidation';
 import { MAX_KCAL_PER_100, MAX_QUANTITY } from './limits';
 import { MACROS, scaleNutrients, sumNutrients, type Macro } from './nutrition';
@@ -7,9 +8,6 @@ import type { Food } from './records/food';
 import type { RecipeIngredient } from './records/recipe';
 
 export const MAX_COOKED_GRAMS = 100_000;
-
-/** Absorbs the floating-point error of scaling a pure fat, which is exactly at the limit. */
-const EPSILON = 1e-6;
 
 /** Null means unknown. */
 export type IngredientNutrients = { kcal: number } & Record<Macro, number | null>;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { normalizeBarcode } from './barcode';
+import { EPSILON } from './floatingPoint';
 import { hasImpossibleComposition } from './foodValidation';
 import { MAX_INGREDIENT_COUNT, MAX_PORTION_COUNT, MAX_QUANTITY } from './limits';
 import {
@@ -32,8 +33,6 @@ export interface SharedPantryItem {
 }
 
 const STEPS_PER_UNIT = 100;
-/** Keeps a value such as 8.2, which is stored as 8.1999…, from being rounded down. */
-const EPSILON = 1e-6;
 
 /** Rounds down, so that a value within the limits of a food stays within them. */
 function roundNutrient(value: number): number {

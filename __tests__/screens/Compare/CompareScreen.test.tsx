@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { StoreMode } from '../../../dev/standIns/fakeStore';
 import { SAMPLE_BARCODES } from '../../../dev/standIns/sampleProducts';
@@ -6,8 +6,8 @@ import { createScreenCallback } from '../../../src/navigation/screenCallback';
 import { refreshEntitlement } from '../../../src/services/billing/entitlement';
 import { buildIngredient } from '../../support/builders';
 import type { TestServices } from '../../support/createTestServices';
-import { chooseOption, pressButton } from '../../support/pressControls';
 import { createOnboardedServices, openScreen, renderApp } from '../../support/renderApp';
+import { chooseOption, pressButton, scanCode } from '../../support/userActions';
 
 const YOGHURT = { name: 'Creamy yoghurt', grams: 400, kcal: 480, protein: 16, carbs: 20, fat: 36 };
 
@@ -30,8 +30,7 @@ async function openSwap(ingredientFields: typeof YOGHURT): Promise<jest.Mock> {
 
 async function scanWith(buttonName: string, barcode: string): Promise<void> {
   await pressButton(buttonName);
-  await waitFor(() => expect(services.camera.findProps()?.isActive).toBe(true));
-  await act(async () => services.camera.emitCode(barcode));
+  await scanCode(services, barcode);
 }
 
 describe('comparing a scanned product', () => {
@@ -55,7 +54,7 @@ describe('comparing a scanned product', () => {
     expect(screen.getByText('Left is per 100 g, right is per 100 ml.')).toBeOnTheScreen();
   });
 
-  it('says so when the same product is scanned again', async () => {
+  it('shows a notice when the same product is scanned again', async () => {
     await scanWith('Scan an alternative', SAMPLE_BARCODES.greekYoghurt);
 
     expect(await screen.findByText(/That’s the same food/)).toBeOnTheScreen();

@@ -4,12 +4,11 @@ import { suggestRecipeName } from '../../../src/screens/Estimate/suggestRecipeNa
 import { refreshEntitlement } from '../../../src/services/billing/entitlement';
 import { buildIngredient } from '../../support/builders';
 import type { TestServices } from '../../support/createTestServices';
-import { fillField } from '../../support/fillField';
-import { chooseOption, pressButton } from '../../support/pressControls';
 import { provideScrollViewHandle } from '../../support/provideScrollViewHandle';
 import { createOnboardedServices, openScreen, renderApp } from '../../support/renderApp';
 import { listStoredRecords } from '../../support/storedRecords';
-import { interceptRequests } from '../../support/sync/interceptRequests';
+import { interceptRequests, respondToEstimate } from '../../support/sync/interceptRequests';
+import { chooseOption, fillField, pressButton } from '../../support/userActions';
 
 const DESCRIPTION_LABEL = 'What did you eat?';
 const DESCRIPTION = 'lentil soup';
@@ -18,10 +17,6 @@ const DESTINATION = { date: '2027-01-13', meal: 'dinner' };
 let services: TestServices;
 
 provideScrollViewHandle();
-
-function respondWith(body: unknown, status = 200): Request[] {
-  return interceptRequests('POST /estimate', async () => Response.json(body, { status }));
-}
 
 async function submitFirstEstimate(): Promise<void> {
   await pressButton('Estimate');
@@ -40,7 +35,7 @@ describe('EstimateScreen', () => {
   afterEach(() => jest.restoreAllMocks());
 
   it('saves an estimate recipe and logs it to the route’s date and meal', async () => {
-    respondWith({ ingredients: [buildIngredient()] });
+    respondToEstimate({ ingredients: [buildIngredient()] });
     await submitFirstEstimate();
 
     await pressButton('Save recipe');
@@ -58,7 +53,7 @@ describe('EstimateScreen', () => {
   });
 
   it('marks an impossible row for review', async () => {
-    respondWith({ ingredients: [buildIngredient({ grams: 10 })] });
+    respondToEstimate({ ingredients: [buildIngredient({ grams: 10 })] });
 
     await submitFirstEstimate();
 
@@ -66,7 +61,7 @@ describe('EstimateScreen', () => {
   });
 
   it('sends nothing when the notice is declined', async () => {
-    const requests = respondWith({ ingredients: [] });
+    const requests = respondToEstimate({ ingredients: [] });
 
     await pressButton('Estimate');
     await pressButton('Cancel');
@@ -76,7 +71,7 @@ describe('EstimateScreen', () => {
   });
 
   it('shows the notice only before the first request', async () => {
-    const requests = respondWith({ ingredients: [] });
+    const requests = respondToEstimate({ ingredients: [] });
     await submitFirstEstimate();
     await screen.findByText(/No food found/);
 
@@ -101,7 +96,7 @@ describe('EstimateScreen', () => {
     [402, 'pro_required', /couldn’t confirm your Pro/],
     [503, 'estimator_not_configured', /aren’t set up/],
   ])('explains status %i and keeps the description', async (status, code, expectedMessage) => {
-    respondWith({ error: { code } }, status);
+    respondToEstimate({ error: { code } }, status);
 
     await submitFirstEstimate();
 
@@ -127,7 +122,7 @@ describe('EstimateScreen', () => {
   });
 
   it('sends only the photo, at most 1,024 px, and keeps it after a failure', async () => {
-    const requests = respondWith({}, 502);
+    const requests = respondToEstimate({}, 502);
     services.photos.queueResult({ status: 'picked', jpegBase64: 'AAAA' });
     await chooseOption('Photo');
     await pressButton('Choose a photo');

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { encodeSharePayload, type SharedContent } from '../../../src/domain/sharePayload';
+import { type SharedContent } from '../../../src/domain/sharePayload';
 import { buildFood, buildPantryItem, buildRecipe } from '../../support/builders';
 import type { TestServices } from '../../support/createTestServices';
-import { pressButton } from '../../support/pressControls';
 import { createOnboardedServices, openScreen, renderApp } from '../../support/renderApp';
+import { encodeText } from '../../support/sharedRecipes';
 import { listStoredRecords, storeRecords } from '../../support/storedRecords';
+import { pressButton } from '../../support/userActions';
 
 let services: TestServices;
 
@@ -15,7 +16,7 @@ beforeEach(async () => {
 });
 
 function openPreview(content: SharedContent): Promise<void> {
-  return openScreen('ImportPreview', { payloadText: encodeSharePayload(content).text });
+  return openScreen('ImportPreview', { payloadText: encodeText(content) });
 }
 
 it('shows and saves an estimated recipe with its badge', async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { StoreMode } from '../../../dev/standIns/fakeStore';
 import { SAMPLE_BARCODES } from '../../../dev/standIns/sampleProducts';
@@ -6,9 +6,9 @@ import type { PantryItem } from '../../../src/domain/records/pantryItem';
 import { refreshEntitlement } from '../../../src/services/billing/entitlement';
 import { buildFood, buildPantryItem } from '../../support/builders';
 import type { TestServices } from '../../support/createTestServices';
-import { pressButton } from '../../support/pressControls';
 import { createOnboardedServices, openScreen, renderApp } from '../../support/renderApp';
 import { listStoredRecords, storeRecords } from '../../support/storedRecords';
+import { fillField, pressButton, runRowAction, scanCode } from '../../support/userActions';
 
 const FOOD = buildFood({ barcode: SAMPLE_BARCODES.unknown });
 const ITEM = buildPantryItem({ foodId: FOOD.id, packSize: 500, packsInStock: 4 / 3 });
@@ -27,8 +27,7 @@ async function openPantry(store: StoreMode, pantryItems: PantryItem[]): Promise<
 
 async function scanProduct(barcode: string): Promise<void> {
   await pressButton('Scan a product');
-  await waitFor(() => expect(services.camera.findProps()?.isActive).toBe(true));
-  await act(async () => services.camera.emitCode(barcode));
+  await scanCode(services, barcode);
 }
 
 describe('PantryScreen', () => {
@@ -57,7 +56,7 @@ describe('PantryScreen', () => {
 
   it('deletes a row and restores it with Undo', async () => {
     await openPantry('pro', [ITEM]);
-    fireEvent(await screen.findByRole('button', { name: /Lentil stew/ }), 'accessibilityAction');
+    await runRowAction(/Lentil stew/, 'delete');
     await screen.findByText('Your pantry is empty');
 
     await pressButton('Undo');
@@ -92,7 +91,7 @@ describe('PantryItemEditorScreen', () => {
   });
 
   it('rejects a pack size of 0', async () => {
-    fireEvent.changeText(await screen.findByLabelText('Pack size'), '0');
+    await fillField('Pack size', '0');
 
     await pressButton('Save');
 
@@ -100,7 +99,7 @@ describe('PantryItemEditorScreen', () => {
   });
 
   it('keeps the unrounded stock when another field is edited', async () => {
-    fireEvent.changeText(await screen.findByLabelText('Servings per pack'), '3');
+    await fillField('Servings per pack', '3');
 
     await pressButton('Save');
 
@@ -112,7 +111,7 @@ describe('PantryItemEditorScreen', () => {
   });
 
   it('saves an edit before logging, and takes the serving out of the new stock', async () => {
-    fireEvent.changeText(await screen.findByLabelText('Packs in stock'), '2,5');
+    await fillField('Packs in stock', '2,5');
 
     await pressButton('Log some');
     await screen.findByLabelText('Amount');

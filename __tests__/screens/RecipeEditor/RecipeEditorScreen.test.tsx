@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { StoreMode } from '../../../dev/standIns/fakeStore';
 import type { Recipe } from '../../../src/domain/records/recipe';
@@ -7,11 +7,15 @@ import { runScreenCallback } from '../../../src/navigation/screenCallback';
 import { refreshEntitlement } from '../../../src/services/billing/entitlement';
 import { buildEntry, buildFood, buildIngredient, buildRecipe } from '../../support/builders';
 import type { TestServices } from '../../support/createTestServices';
-import { fillField } from '../../support/fillField';
-import { chooseOption, pressButton } from '../../support/pressControls';
 import { provideScrollViewHandle } from '../../support/provideScrollViewHandle';
-import { createOnboardedServices, openScreen, renderApp } from '../../support/renderApp';
+import {
+  createOnboardedServices,
+  openScreen,
+  renderApp,
+  waitForRoute,
+} from '../../support/renderApp';
 import { listStoredRecords, listStoredVersions, storeRecords } from '../../support/storedRecords';
+import { chooseOption, fillField, pressButton, runRowAction } from '../../support/userActions';
 
 const RICE = buildIngredient({ name: 'Rice', grams: 200, kcal: 260 });
 
@@ -30,19 +34,10 @@ async function openEditor(fields: Partial<Recipe> = {}, store: StoreMode = 'free
   return recipe;
 }
 
-function waitForRoute(expectedName: string): Promise<void> {
-  return waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe(expectedName));
-}
-
 async function saveAndReadRecipe(): Promise<Recipe> {
   await pressButton('Save');
   await waitForRoute('Today');
   return (await listStoredRecords(services, 'recipe'))[0];
-}
-
-async function runRowAction(name: RegExp, actionName: string): Promise<void> {
-  const row = await screen.findByRole('button', { name });
-  await act(async () => fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } }));
 }
 
 describe('servings', () => {

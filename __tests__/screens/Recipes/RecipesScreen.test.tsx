@@ -1,14 +1,12 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { StoreMode } from '../../../dev/standIns/fakeStore';
 import { SAMPLE_BARCODES } from '../../../dev/standIns/sampleProducts';
-import { navigationRef } from '../../../src/navigation/navigationRef';
 import { refreshEntitlement } from '../../../src/services/billing/entitlement';
 import { buildFood, buildPantryItem, buildRecipe } from '../../support/builders';
-import { fillField } from '../../support/fillField';
-import { pressButton } from '../../support/pressControls';
-import { createOnboardedServices, openTab, renderApp } from '../../support/renderApp';
+import { createOnboardedServices, openTab, renderApp, waitForRoute } from '../../support/renderApp';
 import { storeRecords } from '../../support/storedRecords';
+import { fillField, pressButton, runRowAction, scanCode } from '../../support/userActions';
 
 async function openRecipes(recipes = [buildRecipe()], store: StoreMode = 'free') {
   const services = await createOnboardedServices({ store });
@@ -30,7 +28,7 @@ it('filters by name without regard to accents', async () => {
 
 it('deletes the last recipe and restores it with Undo', async () => {
   await openRecipes();
-  fireEvent(await screen.findByRole('button', { name: /Dal/ }), 'accessibilityAction');
+  await runRowAction(/Dal/, 'delete');
   await screen.findByText('No recipes yet');
 
   await pressButton('Undo');
@@ -39,11 +37,10 @@ it('deletes the last recipe and restores it with Undo', async () => {
 });
 
 it('opens the Quantity step for a scanned food barcode', async () => {
-  const { camera } = await openRecipes();
+  const services = await openRecipes();
   await pressButton('Scan a QR code or barcode');
-  await waitFor(() => expect(camera.findProps()?.isActive).toBe(true));
 
-  await act(async () => camera.emitCode(SAMPLE_BARCODES.oatDrink));
+  await scanCode(services, SAMPLE_BARCODES.oatDrink);
 
   expect(await screen.findByText('Oat drink')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Add to Breakfast' })).toBeOnTheScreen();
@@ -59,7 +56,7 @@ it.each([
 
   await pressButton(buttonName);
 
-  await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe(expectedRoute));
+  await waitForRoute(expectedRoute);
 });
 
 it('opens the Pantry after Pro has lapsed if it has items', async () => {
@@ -70,5 +67,5 @@ it('opens the Pantry after Pro has lapsed if it has items', async () => {
 
   await pressButton('Pantry, Pro feature');
 
-  await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('Pantry'));
+  await waitForRoute('Pantry');
 });

@@ -2,7 +2,7 @@ import { ProRequiredError, refreshEntitlement } from '../../../src/services/bill
 import { requestEstimate } from '../../../src/services/estimate/requestEstimate';
 import { buildIngredient } from '../../support/builders';
 import { createTestServices, type TestServices } from '../../support/createTestServices';
-import { interceptRequests } from '../../support/sync/interceptRequests';
+import { interceptRequests, respondToEstimate } from '../../support/sync/interceptRequests';
 
 const INPUT = { text: 'lentil soup' };
 const { foodId, ...LENTILS } = buildIngredient();
@@ -19,12 +19,8 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-function respondWith(body: unknown, status = 200): Request[] {
-  return interceptRequests('POST /estimate', async () => Response.json(body, { status }));
-}
-
 it('returns the ingredients', async () => {
-  respondWith({ ingredients: [LENTILS] });
+  respondToEstimate({ ingredients: [LENTILS] });
 
   expect(await requestEstimate(services, INPUT)).toEqual({
     status: 'estimated',
@@ -33,7 +29,7 @@ it('returns the ingredients', async () => {
 });
 
 it('sends the input with the receipt and needs no sign-in', async () => {
-  const requests = respondWith({ ingredients: [LENTILS] });
+  const requests = respondToEstimate({ ingredients: [LENTILS] });
 
   await requestEstimate(services, INPUT);
 
@@ -43,7 +39,7 @@ it('sends the input with the receipt and needs no sign-in', async () => {
 });
 
 it('sends nothing for a free user', async () => {
-  const requests = respondWith({ ingredients: [LENTILS] });
+  const requests = respondToEstimate({ ingredients: [LENTILS] });
   const freeServices = await createTestServices({ apiUrl: services.apiUrl });
 
   await expect(requestEstimate(freeServices, INPUT)).rejects.toThrow(ProRequiredError);
@@ -60,7 +56,7 @@ it.each([
   [503, 'unavailable', 'failed'],
   [504, 'estimator_timeout', 'failed'],
 ])('maps status %i with code %s to %s', async (status, code, expectedStatus) => {
-  respondWith({ error: { code } }, status);
+  respondToEstimate({ error: { code } }, status);
 
   expect(await requestEstimate(services, INPUT)).toEqual({ status: expectedStatus });
 });
@@ -70,7 +66,7 @@ it.each([
   [{ ingredients: [{ ...LENTILS, grams: 0 }] }, 'failed'],
   [{}, 'failed'],
 ])('maps the body %j to %s', async (body, expectedStatus) => {
-  respondWith(body);
+  respondToEstimate(body);
 
   expect(await requestEstimate(services, INPUT)).toEqual({ status: expectedStatus });
 });

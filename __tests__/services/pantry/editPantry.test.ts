@@ -72,7 +72,7 @@ describe('a deleted item', () => {
     expect(await listStoredRecords(services, 'pantryItem')).toEqual([pantryItem]);
   });
 
-  it('is not revived by a stock adjustment', async () => {
+  it('is not restored by a stock adjustment', async () => {
     const { id } = await savePantryItem(services, FOOD, VALUES);
     await deletePantryItem(services, id);
 

@@ -50,7 +50,7 @@ describe('saving a recipe', () => {
     expect(await listStoredRecords(services, 'food')).toMatchObject([{ favourite: true }]);
   });
 
-  it('does not bring back a custom food that was deleted meanwhile', async () => {
+  it('does not restore a custom food that was deleted meanwhile', async () => {
     await saveRecipe(services, buildRecipe(), [buildFood({ source: 'custom' })]);
 
     expect(await listStoredRecords(services, 'food')).toEqual([]);
@@ -128,7 +128,7 @@ describe('a draft from a meal', () => {
     expect((await readDraft()).isEstimate).toBe(true);
   });
 
-  it('invents neither a weight nor macros for a quick add', async () => {
+  it('leaves the weight and macros unknown for a quick add', async () => {
     await storeRecords(services, 'diaryEntry', [
       buildEntry({ quantity: 1, unit: 'serving', basis: null, protein: null }),
     ]);

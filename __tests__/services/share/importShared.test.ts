@@ -1,16 +1,11 @@
 import { createRecipeLoggable, calculateNutrients } from '../../../src/domain/amounts';
 import type { Recipe } from '../../../src/domain/records/recipe';
-import {
-  decodeSharePayload,
-  encodeSharePayload,
-  type SharedContent,
-} from '../../../src/domain/sharePayload';
 import { ProRequiredError, refreshEntitlement } from '../../../src/services/billing/entitlement';
 import { importPantryItem } from '../../../src/services/share/importPantryItem';
 import { findIdenticalRecipe, importRecipe } from '../../../src/services/share/importRecipe';
 import { buildFood, buildIngredient, buildPantryItem, buildRecipe } from '../../support/builders';
 import { createTestServices, type TestServices } from '../../support/createTestServices';
-import { buildAccentedRecipe } from '../../support/sharedRecipes';
+import { buildAccentedRecipe, transferContent, transferRecipe } from '../../support/sharedRecipes';
 import { listStoredRecords, storeRecords } from '../../support/storedRecords';
 
 const BARCODE = '4006381333931';
@@ -21,15 +16,6 @@ beforeEach(async () => {
   services = await createTestServices({ store: 'pro' });
   await refreshEntitlement(services);
 });
-
-function transferContent<Content extends SharedContent>(content: Content): Content {
-  const encoded = encodeSharePayload(content);
-  const decoded = encoded.status === 'ok' ? decodeSharePayload(encoded.text) : encoded;
-  if (decoded.status !== 'ok') throw new Error(`The payload's status is ${decoded.status}`);
-  return decoded.content as Content;
-}
-
-const transferRecipe = (recipe: Recipe) => transferContent({ type: 'recipe', recipe }).recipe;
 
 const transferPantryItem = (food = buildFood()) =>
   transferContent({ type: 'pantry', food, pantryItem: buildPantryItem() });
@@ -126,7 +112,7 @@ describe('importing a pantry item', () => {
     expect(await listStoredRecords(services, 'food')).toHaveLength(2);
   });
 
-  it('leaves existing stock alone', async () => {
+  it('leaves existing stock unchanged', async () => {
     const food = buildFood();
     const pantryItem = buildPantryItem({ foodId: food.id, packsInStock: 7 });
     await storeRecords(services, 'food', [food]);

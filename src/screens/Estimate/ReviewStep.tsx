@@ -1,6 +1,6 @@
 import { Notice } from '../../components/feedback/Notice';
+import { FooterButtons } from '../../components/layout/FooterButtons';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { FooterButtons } from '../../components/recipes/FooterButtons';
 import { RecipeFormScreen } from '../../components/recipes/RecipeFormScreen';
 import { useRecipeForm } from '../../components/recipes/useRecipeForm';
 import { useServices } from '../../context/ServicesContext';

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/base/Button';
+import { FooterButtons, type FooterButton } from '../../components/layout/FooterButtons';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { FooterButtons, type FooterButton } from '../../components/recipes/FooterButtons';
 import { getText } from '../../localization/text';
 
 interface PreviewFrameProps {

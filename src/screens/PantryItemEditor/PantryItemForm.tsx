@@ -1,7 +1,8 @@
 import { Button } from '../../components/base/Button';
-import { ButtonRow } from '../../components/base/ButtonRow';
 import { IconButton } from '../../components/base/IconButton';
 import { OpenFoodFactsCredit } from '../../components/food/OpenFoodFactsCredit';
+import { SaveButton } from '../../components/form/SaveButton';
+import { FooterButtons } from '../../components/layout/FooterButtons';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { PackFacts } from '../../components/pantry/PackFacts';
@@ -46,19 +47,18 @@ export function PantryItemForm(props: PantryEditorData) {
     );
   }
 
-  const saveButton = {
-    title: getText('common.save'),
-    onPress: saveAction.run,
-    isLoading: saveAction.isPending,
-    isCompact: false,
-  };
-  const logButton = {
-    title: getText('pantryItemEditor.log'),
-    onPress: logAction.run,
-    variant: 'secondary',
-    isCompact: false,
-  } as const;
-  const footer = <ButtonRow buttons={pantryItem ? [logButton, saveButton] : [saveButton]} />;
+  const footer = pantryItem ? (
+    <FooterButtons
+      secondary={{ title: getText('pantryItemEditor.log'), onPress: logAction.run }}
+      primary={{
+        title: getText('common.save'),
+        onPress: saveAction.run,
+        isLoading: saveAction.isPending,
+      }}
+    />
+  ) : (
+    <SaveButton action={saveAction} />
+  );
 
   return (
     <Screen header={header} footer={footer}>

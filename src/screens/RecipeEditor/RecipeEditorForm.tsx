@@ -1,8 +1,8 @@
 import { Card } from '../../components/base/Card';
 import { IconButton } from '../../components/base/IconButton';
 import { NumberField } from '../../components/form/FormField';
+import { FooterButtons } from '../../components/layout/FooterButtons';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { FooterButtons } from '../../components/recipes/FooterButtons';
 import { RecipeFormScreen } from '../../components/recipes/RecipeFormScreen';
 import { useRecipeForm } from '../../components/recipes/useRecipeForm';
 import { getText } from '../../localization/text';

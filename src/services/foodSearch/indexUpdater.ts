@@ -8,16 +8,12 @@ import {
   readFoodBucketChecksums,
 } from '../../db/repositories/foodSearch';
 import { diaryEntries, foods } from '../../db/schema/records';
-import { splitIntoChunks } from '../../utils/splitIntoChunks';
+import { forEachSlice, yieldToEventLoop } from '../../utils/forEachSlice';
 import { loadGenericFoodIndex, loadGenericFoodTable } from './genericFoods';
 import type { SavedFoodIndex } from './savedFoodIndex';
 
 /** About 60 of 2,000 saved foods, which take well under a frame to read and index. */
 const BUCKETS_PER_TASK = 8;
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 async function loadGenericFoods(): Promise<void> {
   loadGenericFoodIndex();
@@ -51,10 +47,7 @@ function createFoodUpdater(database: Database, savedFoods: SavedFoodIndex): () =
     const changedKeys = [...new Set([...checksums.keys(), ...buckets.keys()])].filter(
       (bucketKey) => checksums.get(bucketKey) !== buckets.get(bucketKey)?.checksum,
     );
-    for (const [chunkIndex, chunk] of splitIntoChunks(changedKeys, BUCKETS_PER_TASK).entries()) {
-      if (chunkIndex > 0) await yieldToEventLoop();
-      await updateBuckets(chunk, checksums);
-    }
+    await forEachSlice(changedKeys, BUCKETS_PER_TASK, (keys) => updateBuckets(keys, checksums));
   };
 }
 

@@ -38,7 +38,7 @@ function findGenericRows(terms: QueryTerm[], limit: number) {
   return findMatches(index, terms, limit);
 }
 
-/** A saved copy replaces its built-in twin, and so is found by the twin's synonyms too. */
+/** A saved copy replaces the built-in food with its id, and is found by that food's synonyms too. */
 function findGenericMatches(savedFoods: SavedFoodIndex, terms: QueryTerm[], limit: number) {
   const index = loadGenericFoodIndex();
   return findGenericRows(terms, limit).map(({ itemIndex, relevance }): FoodMatch => {

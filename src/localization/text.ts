@@ -1,6 +1,6 @@
 import { I18n } from 'i18n-js';
 
-import en from './english';
+import en from './en.json';
 import { LOCALE_TAG } from './locale';
 
 type PluralForms = { one: string; other: string };

@@ -15,7 +15,7 @@ export async function runWithTimeout<Result>(
   outerSignal?: AbortSignal,
 ): Promise<Result> {
   const createAbortError = () =>
-    Object.assign(new Error('The operation was aborted by outerSignal.'), { name: 'AbortError' });
+    Object.assign(new Error('The operation was aborted by outerSignal'), { name: 'AbortError' });
   if (outerSignal?.aborted) throw createAbortError();
 
   const controller = new AbortController();

@@ -21,9 +21,9 @@ import {
   buildTargetSet,
   buildWeighIn,
 } from '../../support/builders';
+import { createBackup } from '../../support/createBackup';
 import { createTestServices, type TestServices } from '../../support/createTestServices';
 import { listStoredRecords, listStoredVersions, storeRecords } from '../../support/storedRecords';
-import { createBackup } from './backupSupport';
 
 const dayArbitrary = fc.record({
   date: fc.integer({ min: -900, max: 0 }).map((offset) => shiftDate('2027-01-14', offset)),

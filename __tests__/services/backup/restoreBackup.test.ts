@@ -1,6 +1,7 @@
 import { deleteRecords } from '../../../src/db/recordWrites';
 import { previewRestore, restoreBackup } from '../../../src/services/backup/restoreBackup';
 import { buildEntry, buildProfile, buildTargetSet } from '../../support/builders';
+import { createBackup } from '../../support/createBackup';
 import { createSqlJsExecutor, createTestDatabase } from '../../support/createTestDatabase';
 import { createTestServices, type TestServices } from '../../support/createTestServices';
 import {
@@ -9,7 +10,6 @@ import {
   listStoredVersions,
   storeRecords,
 } from '../../support/storedRecords';
-import { createBackup } from './backupSupport';
 
 const entry = buildEntry({ kcal: 200 });
 const profile = buildProfile({ goal: 'gain' });

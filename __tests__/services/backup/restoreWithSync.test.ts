@@ -4,10 +4,10 @@ import { restoreBackup } from '../../../src/services/backup/restoreBackup';
 import { eraseAllData } from '../../../src/services/erase/eraseAllData';
 import { undoImport } from '../../../src/services/import/applyImport';
 import { buildEntry } from '../../support/builders';
+import { createBackup } from '../../support/createBackup';
+import { importText } from '../../support/importFiles';
 import { setUpTestServer } from '../../support/sync/setUpTestServer';
 import { createEmail, type SyncDevice } from '../../support/sync/syncDevice';
-import { importText } from '../import/importSupport';
-import { createBackup } from './backupSupport';
 
 const { createDevice, createSignedInDevice } = setUpTestServer();
 const entry = buildEntry({ kcal: 200 });

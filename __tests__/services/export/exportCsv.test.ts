@@ -2,8 +2,8 @@ import { convertToKg } from '../../../src/domain/units';
 import { exportCsv, type CsvKind } from '../../../src/services/export/exportCsv';
 import { buildEntry, buildWeighIn } from '../../support/builders';
 import { createTestServices, type TestServices } from '../../support/createTestServices';
+import { parseOrThrow, planText } from '../../support/importFiles';
 import { storeRecords } from '../../support/storedRecords';
-import { parseOrThrow, planText } from '../import/importSupport';
 
 let services: TestServices;
 

@@ -5,8 +5,8 @@ import { pickTextFile } from '../../../src/services/import/pickTextFile';
 import { buildEntry, buildWeighIn } from '../../support/builders';
 import { createSqlJsExecutor, createTestDatabase } from '../../support/createTestDatabase';
 import { createTestServices, type TestServices } from '../../support/createTestServices';
+import { importText, listSkipReasons, planText } from '../../support/importFiles';
 import { listStoredRecords, listStoredVersions, storeRecords } from '../../support/storedRecords';
-import { importText, listSkipReasons, planText } from './importSupport';
 
 const TWO_DAYS = 'Date,Weight (kg),Calories\n2027-01-10,82.4,2150\n2027-01-11,82.1,1980';
 const FOUR_ROWS = [

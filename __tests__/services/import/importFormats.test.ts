@@ -1,6 +1,6 @@
 import { parseImportFile } from '../../../src/services/import/parseImportFile';
+import { listSkipReasons, parseOrThrow, readFixture } from '../../support/importFiles';
 import { runInTimeZone } from '../../support/runInTimeZone';
-import { listSkipReasons, parseOrThrow, readFixture } from './importSupport';
 
 const parseFixture = (name: string) => parseOrThrow(readFixture(name), { weightUnit: 'lb' });
 

@@ -4,7 +4,7 @@ import {
   parseImportFile,
   parseImportFileAsync,
 } from '../../../src/services/import/parseImportFile';
-import { listSkipReasons, parseOrThrow } from './importSupport';
+import { listSkipReasons, parseOrThrow } from '../../support/importFiles';
 
 const PLAIN_FILE = 'Date,Weight (kg),Calories\n2026-03-13,82.4,2150\n2026-03-14,82.1,1980\n';
 

@@ -1,4 +1,4 @@
-import { listSkipReasons, parseOrThrow } from './importSupport';
+import { listSkipReasons, parseOrThrow } from '../../support/importFiles';
 
 function parseDay(...rows: string[]) {
   const dayRows = rows.map((row) => `2026-03-13,${row}`);

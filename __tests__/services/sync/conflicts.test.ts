@@ -92,15 +92,15 @@ describe('equal updatedAt', () => {
     expect(await listWeightsKg()).toEqual([[80], [80]]);
   });
 
-  function createAutomatically(device: SyncDevice, kg: number): Promise<void> {
+  function saveWeighInIfMissing(device: SyncDevice, kg: number): Promise<void> {
     return device.services.database.write((transaction) =>
       saveRecordIfMissing(transaction, 'weighIn', buildWeighIn({ kg })),
     );
   }
 
   it('converges when both devices create one derived id with different data', async () => {
-    await createAutomatically(deviceA, 80);
-    await createAutomatically(deviceB, 81);
+    await saveWeighInIfMissing(deviceA, 80);
+    await saveWeighInIfMissing(deviceB, 81);
 
     await syncInOrder(deviceB, deviceA, deviceB);
 
@@ -110,7 +110,7 @@ describe('equal updatedAt', () => {
   it('never lets an automatically created record overwrite an edit', async () => {
     await deviceA.save('weighIn', buildWeighIn({ kg: 80 }));
     deviceB.clock.advanceDays(1);
-    await createAutomatically(deviceB, 81);
+    await saveWeighInIfMissing(deviceB, 81);
 
     await syncInOrder(deviceA, deviceB, deviceA);
 

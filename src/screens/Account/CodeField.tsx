@@ -24,7 +24,7 @@ function extractCode(text: string, previousCode: string): string {
   return (isReplacement && addedDigits ? addedDigits : digits).slice(0, SIGN_IN_CODE_LENGTH);
 }
 
-/** One invisible input lies over the boxes, so paste and autofill work as in any other field. */
+/** One transparent input covers the boxes, so paste and autofill work as in any other field. */
 export function CodeField({ code, error, onChange }: CodeFieldProps) {
   const styles = useStyles();
   const label = getText('account.code.label');

@@ -9,7 +9,7 @@ import { radii, spacing } from '../../theme/tokens';
 
 /** ISO/IEC 18004 requires this margin around a code. */
 const QUIET_ZONE_MODULES = 4;
-/** A screen is never scratched or torn, and less redundancy gives larger modules. */
+/** A code on a screen needs little error correction, and less of it gives larger modules. */
 const ERROR_CORRECTION_LEVEL = 'L';
 /** Keeps the whole code in view on a wide or short screen. */
 const MAX_HEIGHT_FRACTION = 0.6;

@@ -5,7 +5,7 @@ import type { Billing, Entitlement } from './billing';
 import { entitlementSchema } from './entitlement';
 
 function rejectWithoutStore(): Promise<never> {
-  return Promise.reject(new Error('This build has no store; Pro is granted to an account.'));
+  return Promise.reject(new Error('This build has no store; Pro is granted to an account'));
 }
 
 /** The release build's billing. It sells nothing, and reads the signed-in account's entitlement. */
@@ -24,7 +24,7 @@ export function createAccountBilling({
     const result = await sendRequest(apiUrl, (client) => client.GET('/entitlement'), { token });
     if (result.ok) return entitlementSchema.parse({ ...result.data, checkedAt });
     if (result.failure.kind === 'unauthorized') return freeEntitlement;
-    throw new Error(`GET /entitlement failed with kind=${result.failure.kind}.`);
+    throw new Error(`GET /entitlement failed with kind=${result.failure.kind}`);
   }
 
   return {

@@ -66,7 +66,7 @@ export function setGoalWeight(
 ): Promise<void> {
   return database.write(async (transaction) => {
     const profile = await findProfile(transaction);
-    if (!profile) throw new Error(`Cannot set goalWeightKg=${goalWeightKg}: no profile exists.`);
+    if (!profile) throw new Error(`Cannot set goalWeightKg=${goalWeightKg}: no profile exists`);
     await saveRecords(transaction, 'profile', [{ ...profile, goalWeightKg }]);
   });
 }

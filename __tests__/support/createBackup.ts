@@ -1,7 +1,7 @@
-import type { Backup } from '../../../src/services/backup/backupFormat';
-import { createBackupText } from '../../../src/services/backup/createBackup';
-import { parseBackup } from '../../../src/services/backup/parseBackup';
-import type { Services } from '../../../src/services/services';
+import type { Backup } from '../../src/services/backup/backupFormat';
+import { createBackupText } from '../../src/services/backup/createBackup';
+import { parseBackup } from '../../src/services/backup/parseBackup';
+import type { Services } from '../../src/services/services';
 
 /** Passes the device's data through the text of a backup file. */
 export async function createBackup(

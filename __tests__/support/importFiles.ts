@@ -1,17 +1,20 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { applyImport } from '../../../src/services/import/applyImport';
-import type { ImportOptions, ParsedFile } from '../../../src/services/import/importTypes';
-import { parseImportFile } from '../../../src/services/import/parseImportFile';
-import { planImport, type OverlapPolicy } from '../../../src/services/import/planImport';
-import { prepareImport } from '../../../src/services/import/prepareImport';
-import type { Services } from '../../../src/services/services';
+import { applyImport } from '../../src/services/import/applyImport';
+import type { ImportOptions, ParsedFile } from '../../src/services/import/importTypes';
+import { parseImportFile } from '../../src/services/import/parseImportFile';
+import { planImport, type OverlapPolicy } from '../../src/services/import/planImport';
+import { prepareImport } from '../../src/services/import/prepareImport';
+import type { Services } from '../../src/services/services';
 
 type ImportServices = Pick<Services, 'database' | 'clock'>;
 
 export function readFixture(name: string): string {
-  return fs.readFileSync(path.join(__dirname, 'fixtures', `${name}.csv`), 'utf8');
+  return fs.readFileSync(
+    path.join(__dirname, '../services/import/fixtures', `${name}.csv`),
+    'utf8',
+  );
 }
 
 export function parseOrThrow(text: string, options?: ImportOptions): ParsedFile {

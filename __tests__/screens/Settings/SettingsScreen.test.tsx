@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { chooseOption, pressButton } from '../../support/pressControls';
+import { writeLocalValue } from '../../../src/db/repositories/localValues';
+import { INITIAL_SYNC_STATE, PAUSE, SYNC_STATE } from '../../../src/services/sync/syncState';
 import { createOnboardedServices, openTab, renderApp } from '../../support/renderApp';
+import { chooseOption, pressButton } from '../../support/userActions';
 
 async function openSettings(store: 'free' | 'pro' | 'expired' = 'free') {
   const services = await createOnboardedServices({ store });
@@ -18,6 +20,18 @@ describe('the Settings tab', () => {
     await openSettings(store);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('says on the Account row that backup is paused', async () => {
+    const services = await createOnboardedServices({ apiUrl: 'http://api.invalid' });
+    const owner = { userId: 'user', email: 'sam@example.com' };
+    const state = { ...INITIAL_SYNC_STATE, ...PAUSE, owner, session: { ...owner, id: 'session' } };
+    await services.database.write((transaction) => writeLocalValue(transaction, SYNC_STATE, state));
+    await renderApp(services);
+
+    await openTab('Settings');
+
+    expect(await screen.findByRole('button', { name: /Account.*paused/i })).toBeOnTheScreen();
   });
 
   it.each(['Dark', 'lb and ft'])('selects the option "%s"', async (name) => {

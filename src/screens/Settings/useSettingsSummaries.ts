@@ -7,8 +7,8 @@ import { formatKcal } from '../../localization/formatNumbers';
 import { getText } from '../../localization/text';
 import { SYNC_STATE, type SyncState } from '../../services/sync/syncState';
 
-function describeAccount({ session, expiredSessionEmail }: SyncState): string {
-  if (session) return session.email;
+function describeAccount({ session, isPaused, expiredSessionEmail }: SyncState): string {
+  if (session) return isPaused ? getText('account.status.paused.title') : session.email;
   return getText(expiredSessionEmail ? 'settings.sessionExpired' : 'settings.signedOut');
 }
 

@@ -75,7 +75,7 @@ test('a purchase from Accept applies the suggestion', async ({ page }) => {
   await openApp(page, { sample: 'flat21', store: 'free' });
   await openTab(page, 'Coach');
   await pressButton(page, 'Accept, Pro feature');
-  await page.getByRole('button', { name: 'Subscribe' }).click();
+  await pressButton(page, 'Subscribe');
 
   await expect(page.getByText('Suggestion accepted')).toBeVisible();
 });

@@ -1,12 +1,12 @@
 import { completeOnboarding } from './support/completeOnboarding';
+import { fillFields, pressButton } from './support/controls';
 import { getMeal, getSheet, getSummary } from './support/diary';
 import { expect, test } from './support/fixtures';
-import { fillFields } from './support/foods';
 import { openApp } from './support/openApp';
 import { swipeLeft } from './support/swipeLeft';
 
 async function openQuantityStep(page, meal, query, foodName) {
-  await page.getByRole('button', { name: `Add to ${meal}` }).click();
+  await pressButton(page, `Add to ${meal}`);
   await getSheet(page).getByRole('searchbox').fill(query);
   await getSheet(page).getByText(foodName, { exact: true }).first().click();
 }
@@ -15,8 +15,8 @@ test('acceptance 3: 150 g of a 200 kcal food adds 300 kcal to lunch and the ring
   page,
 }) => {
   await openApp(page, { sample: 'onboarded' });
-  await page.getByRole('button', { name: 'Add to Lunch' }).click();
-  await page.getByRole('button', { name: 'Quick label entry' }).click();
+  await pressButton(page, 'Add to Lunch');
+  await pressButton(page, 'Quick label entry');
   await fillFields(page, {
     Name: 'Lentil stew',
     Calories: '200',
@@ -24,7 +24,7 @@ test('acceptance 3: 150 g of a 200 kcal food adds 300 kcal to lunch and the ring
     Carbs: '22',
     Fat: '8',
   });
-  await page.getByRole('button', { name: /^Save/ }).click();
+  await pressButton(page, /^Save/);
   await page.getByLabel('Amount').fill('150');
   await getSheet(page).getByRole('button', { name: 'Add to Lunch' }).click();
 
@@ -39,16 +39,16 @@ test('acceptance 4: a dinner for tomorrow counts only once it is marked eaten', 
 }) => {
   await openApp(page, { sample: 'onboarded' });
   await openQuantityStep(page, 'Dinner', 'banana', 'Banana');
-  await page.getByRole('button', { name: 'Date: Today' }).click();
-  await page.getByRole('button', { name: '2027-01-15' }).click();
-  await page.getByRole('button', { name: 'Plan for Dinner' }).click();
+  await pressButton(page, 'Date: Today');
+  await pressButton(page, '2027-01-15');
+  await pressButton(page, 'Plan for Dinner');
 
   await page.getByRole('tab', { name: /15 January/ }).click();
   await expect(getMeal(page, 'Dinner').getByText(/^Planned/)).toBeVisible();
   await expect(getMeal(page, 'Dinner').getByText('Banana')).toHaveCSS('color', 'rgb(86, 99, 119)');
   await expect(getSummary(page)).toHaveAccessibleName(/^0 of/);
 
-  await page.getByRole('button', { name: 'Mark eaten: Banana' }).click();
+  await pressButton(page, 'Mark eaten: Banana');
   await expect(getSummary(page)).toHaveAccessibleName(/^105 of/);
 });
 
@@ -58,13 +58,13 @@ test('a new user finds a logged food and a planned dinner after a restart', asyn
   await openQuantityStep(page, 'Breakfast', 'banana', 'Banana');
   await getSheet(page).getByRole('button', { name: 'Add to Breakfast' }).click();
   await page.getByRole('tab', { name: /15 January/ }).click();
-  await page.getByRole('button', { name: 'Add to Dinner' }).click();
+  await pressButton(page, 'Add to Dinner');
   await getSheet(page).getByRole('searchbox').fill('150g salmon');
   await page
     .getByRole('button', { name: /^Add Salmon/ })
     .first()
     .click();
-  await page.getByRole('button', { name: 'Done' }).click();
+  await pressButton(page, 'Done');
 
   await openApp(page);
   await expect(getMeal(page, 'Breakfast').getByText('Banana')).toBeVisible();

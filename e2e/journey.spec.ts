@@ -13,7 +13,7 @@ const JOURNEY_TIMEOUT_MS = 300_000;
 async function selectDevOption(page: Page, option: string): Promise<void> {
   await pressButton(page, 'Developer panel');
   await pressButton(page, option);
-  await page.getByRole('button', { name: 'Close developer panel' }).click();
+  await pressButton(page, 'Close developer panel');
 }
 
 async function repeatBreakfastOnNextDay(page: Page): Promise<void> {

@@ -1,5 +1,5 @@
-import { openTab, pressButton } from './support/coachActions';
 import { advanceToTargetsStep, fillBodyStep, startDiary } from './support/completeOnboarding';
+import { openTab, pressButton } from './support/controls';
 import { getMeal, getSummary } from './support/diary';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/openApp';

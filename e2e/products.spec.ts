@@ -1,6 +1,7 @@
 import { SAMPLE_BARCODES } from '../dev/standIns/sampleProducts';
+import { fillFields, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { fillFields, openMyFoods, openScanner, scanCode } from './support/foods';
+import { openMyFoods, openScanner, scanCode } from './support/foods';
 import { openApp } from './support/openApp';
 
 test('acceptance 2: an unknown barcode scanned offline is saved to My Foods', async ({ page }) => {
@@ -16,7 +17,7 @@ test('acceptance 2: an unknown barcode scanned offline is saved to My Foods', as
     Carbs: '45',
     Protein: '8',
   });
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Save');
   await expect(page.getByText(/230.kcal per 100 g/)).toBeVisible();
 
   await openApp(page, { offline: true });
@@ -27,13 +28,13 @@ test('acceptance 2: an unknown barcode scanned offline is saved to My Foods', as
 test('acceptance 5: macros over 100 g per 100 g block saving', async ({ page }) => {
   await openApp(page, { sample: 'onboarded' });
   await openMyFoods(page);
-  await page.getByRole('button', { name: 'New food' }).click();
+  await pressButton(page, 'New food');
 
   await fillFields(page, { Name: 'Bar', Calories: '530', Fat: '10', Carbs: '50', Protein: '60' });
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Save');
 
   await expect(page.getByRole('alert')).toContainText(/add up to 120.g per 100.g/);
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Discard' }).click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Discard');
   await expect(page.getByText('No foods of your own yet')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { openTab, pressButton } from './support/coachActions';
+import { openTab, pressButton } from './support/controls';
 import { getSummary } from './support/diary';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/openApp';

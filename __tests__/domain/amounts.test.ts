@@ -6,11 +6,13 @@ import {
   getDefaultAmount,
   type Amount,
 } from '../../src/domain/amounts';
-import { buildEntry, buildFood, buildIngredient, buildRecipe } from '../support/builders';
-
-function buildGramAmount(quantity: number): Amount {
-  return { quantity, unit: 'g', basis: 'g', servingName: null, servingSize: null };
-}
+import {
+  buildEntry,
+  buildFood,
+  buildGramAmount,
+  buildIngredient,
+  buildRecipe,
+} from '../support/builders';
 
 describe('a food', () => {
   it('gives 300 kcal for 150 g at 200 kcal per 100 g, and keeps unknown nutrients null', () => {

@@ -17,7 +17,7 @@ it('getLastPlannableDate returns the date 14 days ahead', () => {
   expect(getLastPlannableDate('2027-01-20')).toBe('2027-02-03');
 });
 
-it('sumEntries leaves planned entries out of the eaten total', () => {
+it('sumEntries excludes planned entries from the eaten total', () => {
   const entries = [buildEntry({ kcal: 300 }), buildEntry({ kcal: 500, status: 'planned' })];
   expect(sumEntries(entries, 'eaten').kcal).toBe(300);
 });

@@ -34,7 +34,7 @@ describe('getStem', () => {
   it.each([
     ['pate', 'pat'],
     ['cane', 'can'],
-  ])('keeps "%s" apart from "%s"', (word, otherWord) => {
+  ])('keeps "%s" distinct from "%s"', (word, otherWord) => {
     expect(getStem(word)).not.toBe(getStem(otherWord));
   });
 });

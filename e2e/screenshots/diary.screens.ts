@@ -1,4 +1,5 @@
 import { captureScreen } from '../support/captureScreen';
+import { openTab, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { openApp } from '../support/openApp';
 
@@ -7,26 +8,26 @@ test('Today', async ({ page }) => {
   await expect(page.getByText('Overnight oats')).toBeVisible();
   await captureScreen(page, 'today');
 
-  await page.getByRole('button', { name: 'Day options' }).click();
+  await pressButton(page, 'Day options');
   await captureScreen(page, 'today-day-menu');
-  await page.getByRole('button', { name: 'Day details' }).click();
+  await pressButton(page, 'Day details');
   await captureScreen(page, 'day-details');
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
 
-  await page.getByRole('button', { name: 'Lunch options' }).click();
+  await pressButton(page, 'Lunch options');
   await captureScreen(page, 'today-meal-menu');
-  await page.getByRole('button', { name: 'Delete all' }).click();
+  await pressButton(page, 'Delete all');
   await captureScreen(page, 'today-undo');
 
   await page.getByRole('tab', { name: /15 January/ }).click();
   await captureScreen(page, 'today-tomorrow');
-  await page.getByRole('button', { name: /open calendar/ }).click();
+  await pressButton(page, /open calendar/);
   await captureScreen(page, 'today-calendar');
 });
 
 test('Add Food', async ({ page }) => {
   await openApp(page, { sample: 'weeks12' });
-  await page.getByRole('button', { name: 'Add to Breakfast' }).click();
+  await pressButton(page, 'Add to Breakfast');
   const sheet = page.getByRole('dialog', { name: 'Add food' });
   await sheet
     .getByRole('button', { name: /^Add (?!to )/ })
@@ -50,7 +51,7 @@ test('Add Food', async ({ page }) => {
   await captureScreen(page, 'quantity-error');
   await sheet.getByRole('button', { name: 'Back' }).click();
   await captureScreen(page, 'discard-changes');
-  await page.getByRole('button', { name: 'Discard' }).click();
+  await pressButton(page, 'Discard');
 
   await sheet.getByRole('searchbox').fill('2 eggs, 150g greek yoghurt, zzyzx');
   await captureScreen(page, 'add-food-meal-text');
@@ -59,7 +60,7 @@ test('Add Food', async ({ page }) => {
 test('an empty diary', async ({ page }) => {
   await openApp(page, { sample: 'onboarded' });
   await captureScreen(page, 'today-empty');
-  await page.getByRole('button', { name: 'Add', exact: true }).click();
+  await pressButton(page, 'Add');
   await captureScreen(page, 'add-food-empty');
   await page.getByRole('dialog').getByRole('button', { name: 'Quick add' }).click();
   await page.getByLabel('Calories').fill('350');
@@ -71,9 +72,9 @@ test('long names and large numbers', async ({ page }) => {
   await captureScreen(page, 'today-extremes');
   await page.getByRole('group', { name: 'Breakfast' }).getByRole('button').nth(2).click();
   await captureScreen(page, 'edit-entry-extremes');
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Add to Breakfast' }).click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Add to Breakfast');
   await captureScreen(page, 'add-food-extremes');
-  await page.getByRole('tab', { name: 'Pantry' }).click();
+  await openTab(page, 'Pantry');
   await captureScreen(page, 'add-food-pantry-extremes');
 });

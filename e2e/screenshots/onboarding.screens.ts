@@ -1,5 +1,6 @@
 import { captureScreen } from '../support/captureScreen';
 import { advanceToTargetsStep, fillBodyStep, pressContinue } from '../support/completeOnboarding';
+import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { openApp } from '../support/openApp';
 
@@ -7,7 +8,7 @@ test('questions', async ({ page }) => {
   await openApp(page, { sample: 'fresh' });
   await captureScreen(page, 'onboarding-welcome');
 
-  await page.getByRole('button', { name: 'Get started' }).click();
+  await pressButton(page, 'Get started');
   await pressContinue(page);
   await expect(page.getByText('Choose one to continue.')).toBeVisible();
   await captureScreen(page, 'onboarding-body-errors');
@@ -29,7 +30,7 @@ test('questions', async ({ page }) => {
 
 test('starting targets', async ({ page }) => {
   await openApp(page, { sample: 'fresh' });
-  await page.getByRole('button', { name: 'Get started' }).click();
+  await pressButton(page, 'Get started');
   await fillBodyStep(page);
   await advanceToTargetsStep(page);
   await captureScreen(page, 'onboarding-targets-suggested');

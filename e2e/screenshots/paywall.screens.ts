@@ -1,4 +1,5 @@
 import { captureScreen } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { openApp } from '../support/openApp';
 import { openSettingsRow } from '../support/settings';
@@ -30,7 +31,7 @@ for (const { name, store, button, text } of FAILURES) {
   test(name, async ({ page }) => {
     await openApp(page, { sample: 'onboarded', store });
     await openSettingsRow(page, 'Trendplate Pro');
-    await page.getByRole('button', { name: button }).click();
+    await pressButton(page, button);
     await expect(page.getByText(text)).toBeVisible();
     await captureScreen(page, `paywall-${name}`);
   });

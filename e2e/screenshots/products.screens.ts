@@ -2,13 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { SAMPLE_BARCODES } from '../../dev/standIns/sampleProducts';
 import { captureScreen } from '../support/captureScreen';
+import { fillFields, openTab, pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { fillFields, openMyFoods, openScanner, scanCode } from '../support/foods';
+import { openMyFoods, openScanner, scanCode } from '../support/foods';
 import { openApp } from '../support/openApp';
-
-function clickButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function searchProducts(page: Page, query: string): Promise<void> {
   await page.getByRole('searchbox').fill(query);
@@ -24,11 +21,11 @@ test('scanner', async ({ page }) => {
   await scanCode(page, '00000000');
   await expect(page.getByText(/couldn’t be read/)).toBeVisible();
   await captureScreen(page, 'scanner-unreadable');
-  await clickButton(page, 'Type the barcode');
+  await pressButton(page, 'Type the barcode');
   await fillFields(page, { Barcode: '12' });
-  await clickButton(page, 'Look up');
+  await pressButton(page, 'Look up');
   await captureScreen(page, 'scanner-typed-error');
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
   await scanCode(page, SAMPLE_BARCODES.oatDrink);
   await captureScreen(page, 'scanner-looking-up');
   await expect(page.getByText(/taking too long/)).toBeVisible();
@@ -55,14 +52,14 @@ test('food editor after a scan', async ({ page }) => {
     await scanCode(page, barcode);
     await page.getByRole('heading', { name: 'New food' }).waitFor();
     await captureScreen(page, `food-editor-${state}`);
-    await clickButton(page, 'Back');
+    await pressButton(page, 'Back');
   }
 });
 
 test('quick label entry', async ({ page }) => {
   await openApp(page, { sample: 'onboarded', camera: 'denied' });
   await openScanner(page);
-  await clickButton(page, 'Enter the label instead');
+  await pressButton(page, 'Enter the label instead');
   await captureScreen(page, 'food-editor-quick-label');
   await page.getByRole('radio', { name: 'Per serving' }).click();
   await fillFields(page, { Name: 'Oat bar', 'Serving size': '40', Calories: '250' });
@@ -85,17 +82,17 @@ test('my foods', async ({ page }) => {
     .first()
     .click();
   await captureScreen(page, 'food-editor-edit');
-  await clickButton(page, 'Add a portion');
+  await pressButton(page, 'Add a portion');
   await page.getByRole('button', { name: 'Delete food' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'food-editor-portions');
-  await clickButton(page, 'Delete food');
+  await pressButton(page, 'Delete food');
   await page.getByRole('searchbox').fill('quince');
   await captureScreen(page, 'my-foods-no-match');
 });
 
 test('product search', async ({ page }) => {
   await openApp(page, { sample: 'onboarded' });
-  await clickButton(page, 'Search foods');
+  await pressButton(page, 'Search foods');
   await searchProducts(page, 'millrace');
   await captureScreen(page, 'product-search-hits');
   await searchProducts(page, 'zzzz');
@@ -108,9 +105,9 @@ test('offline', async ({ page }) => {
   await scanCode(page, SAMPLE_BARCODES.unknown);
   await page.getByRole('heading', { name: 'New food' }).waitFor();
   await captureScreen(page, 'food-editor-offline');
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
 
-  await clickButton(page, 'Search foods');
+  await pressButton(page, 'Search foods');
   await searchProducts(page, 'marmalade');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'product-search-offline');
@@ -118,9 +115,9 @@ test('offline', async ({ page }) => {
 
 test('food picker', async ({ page }) => {
   await openApp(page, { sample: 'weeks12' });
-  await page.getByRole('tab', { name: 'Recipes' }).click();
-  await page.getByRole('button', { name: 'New recipe' }).click();
-  await page.getByRole('button', { name: 'Add ingredient' }).click();
+  await openTab(page, 'Recipes');
+  await pressButton(page, 'New recipe');
+  await pressButton(page, 'Add ingredient');
   await expect(page.getByText('Recent', { exact: true })).toBeVisible();
   await captureScreen(page, 'food-picker-recent');
   await page.getByRole('searchbox').fill('rice');
@@ -131,7 +128,7 @@ test('food picker', async ({ page }) => {
 for (const products of ['slow', 'unavailable', 'rate_limited'] as const) {
   test(`product search with products=${products}`, async ({ page }) => {
     await openApp(page, { sample: 'onboarded', products });
-    await clickButton(page, 'Search foods');
+    await pressButton(page, 'Search foods');
     await searchProducts(page, 'marmalade');
     await captureScreen(page, `product-search-${products.replace('_', '-')}`);
   });

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from './controls';
 import { expect } from './fixtures';
 
 export function pressContinue(page: Page): Promise<void> {
-  return page.getByRole('button', { name: 'Continue' }).click();
+  return pressButton(page, 'Continue');
 }
 
 /** A man born in 1990, 180 cm tall. The weight is 80 kg unless an import has prefilled it. */
@@ -25,13 +26,13 @@ export async function advanceToTargetsStep(page: Page): Promise<void> {
 }
 
 export async function startDiary(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Start my diary' }).click();
+  await pressButton(page, 'Start my diary');
   await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
 }
 
 /** Goes from the welcome to Today. At 80 kg in 2027 the suggested target is 2,040 kcal. */
 export async function completeOnboarding(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Get started' }).click();
+  await pressButton(page, 'Get started');
   await fillBodyStep(page);
   await advanceToTargetsStep(page);
   await startDiary(page);

@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { openTab, pressButton } from './controls';
+
 export async function openScanner(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Scan', exact: true }).click();
+  await pressButton(page, 'Scan');
 }
 
 export async function scanCode(page: Page, code: string): Promise<void> {
@@ -11,12 +13,6 @@ export async function scanCode(page: Page, code: string): Promise<void> {
 }
 
 export async function openMyFoods(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Recipes' }).click();
-  await page.getByRole('button', { name: 'My Foods' }).click();
-}
-
-export async function fillFields(page: Page, textsByLabel: Record<string, string>): Promise<void> {
-  for (const [name, text] of Object.entries(textsByLabel)) {
-    await page.getByRole('textbox', { name, exact: true }).fill(text);
-  }
+  await openTab(page, 'Recipes');
+  await pressButton(page, /^My Foods/);
 }

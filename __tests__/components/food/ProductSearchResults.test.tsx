@@ -5,6 +5,7 @@ import { saveFood } from '../../../src/services/foods/saveFood';
 import { buildFood } from '../../support/builders';
 import type { TestServices } from '../../support/createTestServices';
 import { createOnboardedServices, openScreen, renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
 
 let services: TestServices;
 let onFood: jest.Mock;
@@ -44,7 +45,7 @@ describe('ProductSearchResults', () => {
 
   it('appends the next page', async () => {
     await submitQuery('yoghurt');
-    fireEvent.press(await screen.findByRole('button', { name: 'More results' }));
+    await pressButton('More results');
 
     expect(await screen.findByText('Coffee skyr yoghurt')).toBeOnTheScreen();
     expect(screen.getByText('Natural skyr yoghurt')).toBeOnTheScreen();
@@ -61,13 +62,13 @@ describe('ProductSearchResults', () => {
   it('returns an incomplete product once it is saved in the editor', async () => {
     await submitQuery('highcroft salad');
     fireEvent.press(await screen.findByText('Chicken and barley salad'));
-    fireEvent.press(await screen.findByRole('button', { name: 'Save' }));
+    await pressButton('Save');
 
     const expected = expect.objectContaining({ kcal100: 165, source: 'database' });
     await waitFor(() => expect(onFood).toHaveBeenCalledWith(expected));
   });
 
-  it('says so when no product matches', async () => {
+  it('shows an empty state when no product matches', async () => {
     await submitQuery('zzzz');
 
     expect(await screen.findByText(/No products match “zzzz”/)).toBeOnTheScreen();

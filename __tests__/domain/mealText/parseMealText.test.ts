@@ -75,7 +75,7 @@ describe('parseMealText', () => {
     expect(listSegmentTexts(text)).toEqual(expectedTexts);
   });
 
-  it('cuts off overlong text', () => {
+  it('truncates overlong text', () => {
     expect(listSegmentTexts('x'.repeat(1_000_000))).toEqual(['x'.repeat(MAX_MEAL_TEXT_LENGTH)]);
   });
 

@@ -3,18 +3,18 @@ import { FlatList } from 'react-native';
 
 import { openQuantitySheet, useAddFoodStore } from '../../../src/stores/addFoodStore';
 import { buildEntry, buildFood, buildRecipe } from '../../support/builders';
-import { renderDiary } from '../../support/diaryFixtures';
 import { emitAppState, mockAppState } from '../../support/emitAppState';
-import { fillField } from '../../support/fillField';
-import { chooseOption, pressButton } from '../../support/pressControls';
+import { renderDiary } from '../../support/renderDiary';
+import { listStoredEntries } from '../../support/storedRecords';
+import { chooseOption, fillField, pressButton } from '../../support/userActions';
 
 const granola = buildFood({ name: 'Zorble granola', kcal100: 380, servingSize: 30 });
 
 async function openQuantityStep(food) {
-  const diary = await renderDiary({ food: [food] });
+  const services = await renderDiary({ food: [food] });
   await act(async () => openQuantitySheet({ kind: 'food', food }));
   await screen.findByLabelText('Amount');
-  return diary;
+  return services;
 }
 
 async function searchFoods(text) {
@@ -30,11 +30,11 @@ describe('the Quantity step', () => {
   });
 
   it('logs 342 kcal for the same three servings', async () => {
-    const { readEntries } = await openQuantityStep(granola);
+    const services = await openQuantityStep(granola);
     await fillField('Amount', '3');
     await pressButton('Add to Breakfast');
     await screen.findByText('Zorble granola added to Breakfast');
-    expect((await readEntries())[0].kcal).toBeCloseTo(342);
+    expect((await listStoredEntries(services))[0].kcal).toBeCloseTo(342);
   });
 
   it('keeps a typed number when the unit changes', async () => {
@@ -61,21 +61,21 @@ describe('the Quantity step', () => {
   });
 
   it('saves once on a double tap', async () => {
-    const { readEntries } = await openQuantityStep(granola);
+    const services = await openQuantityStep(granola);
     const button = screen.getByRole('button', { name: 'Add to Breakfast' });
     fireEvent.press(button);
     fireEvent.press(button);
     await screen.findByText('Zorble granola added to Breakfast');
-    expect(await readEntries()).toHaveLength(1);
+    expect(await listStoredEntries(services)).toHaveLength(1);
   });
 
   it('offers Retry after a failed write and then saves the entry', async () => {
-    const { services, readEntries } = await openQuantityStep(granola);
+    const services = await openQuantityStep(granola);
     jest.spyOn(services.database, 'write').mockRejectedValueOnce(new Error('SQLITE_FULL'));
     await pressButton('Add to Breakfast');
     await pressButton('Retry');
     await screen.findByText('Zorble granola added to Breakfast');
-    expect(await readEntries()).toHaveLength(1);
+    expect(await listStoredEntries(services)).toHaveLength(1);
   });
 
   it('closes when its food is deleted', async () => {
@@ -86,7 +86,7 @@ describe('the Quantity step', () => {
   });
 
   it('names the date of an entry that is not added to today', async () => {
-    const { services } = await openQuantityStep(granola);
+    const services = await openQuantityStep(granola);
     await pressButton(/^Date/);
     await act(async () => services.DatePicker.pickDate('2027-01-13'));
     await pressButton('Add to Breakfast');
@@ -103,21 +103,21 @@ describe('the Quantity step', () => {
 
 describe('the food list', () => {
   it('stores a food on yesterday while yesterday is shown', async () => {
-    const { readEntries } = await renderDiary({ food: [granola] });
+    const services = await renderDiary({ food: [granola] });
     fireEvent.press(await screen.findByRole('tab', { name: /13 January/ }));
     await searchFoods('zorble');
     await pressButton('Add Zorble granola');
     await screen.findByText('1 food added');
-    expect(await readEntries('2027-01-13')).toHaveLength(1);
+    expect(await listStoredEntries(services, '2027-01-13')).toHaveLength(1);
   });
 
-  it('takes a food back on the second tap', async () => {
-    const { readEntries } = await renderDiary({ food: [granola] });
+  it('removes a logged food on the second tap', async () => {
+    const services = await renderDiary({ food: [granola] });
     await searchFoods('zorble');
     await pressButton('Add Zorble granola');
     await pressButton('Take back Zorble granola');
     await screen.findByRole('button', { name: 'Add Zorble granola' });
-    expect(await readEntries()).toEqual([]);
+    expect(await listStoredEntries(services)).toEqual([]);
   });
 
   it('loads the rest of My Foods at the end of the first page', async () => {
@@ -134,25 +134,25 @@ describe('the food list', () => {
   });
 
   it('offers to add a food again in another amount', async () => {
-    const { readEntries } = await renderDiary({ food: [granola] });
+    const services = await renderDiary({ food: [granola] });
     await searchFoods('100g zorble');
     await pressButton('Add Zorble granola');
     await screen.findByText('1 food added');
     fireEvent.changeText(screen.getByRole('searchbox'), '50g zorble');
     await pressButton('Add Zorble granola');
     await screen.findByText('2 foods added');
-    expect(await readEntries()).toMatchObject([{ quantity: 100 }, { quantity: 50 }]);
+    expect(await listStoredEntries(services)).toMatchObject([{ quantity: 100 }, { quantity: 50 }]);
   });
 
   it('keeps its meal after a cancelled Quantity step', async () => {
-    const { readEntries } = await renderDiary({ food: [granola] });
+    const services = await renderDiary({ food: [granola] });
     await searchFoods('zorble');
     await pressButton(/^Zorble granola/);
     await chooseOption('Dinner');
     await pressButton('Back');
     await pressButton('Add Zorble granola');
     await screen.findByText('1 food added');
-    expect(await readEntries()).toMatchObject([{ meal: 'breakfast' }]);
+    expect(await listStoredEntries(services)).toMatchObject([{ meal: 'breakfast' }]);
   });
 
   it('applies a typed amount to a packaged product', async () => {
@@ -168,7 +168,7 @@ describe('the food list', () => {
     ['2027-01-15T07:00', false],
   ])('after a resume at %s has isOpen=%s', async (now, expectedIsOpen) => {
     mockAppState();
-    const { services } = await renderDiary();
+    const services = await renderDiary();
     await pressButton('Search foods');
     await screen.findByRole('searchbox');
     services.clock.setNow(now);
@@ -225,25 +225,25 @@ describe('editing an entry', () => {
   });
 
   it('scales the snapshot to the new quantity', async () => {
-    const { readEntries } = await renderDiary({
+    const services = await renderDiary({
       diaryEntry: [buildEntry({ quantity: 100, kcal: 200 })],
     });
     await pressButton(/^Lentil stew/);
     await fillField('Amount', '250');
     await pressButton('Save');
     await screen.findByText('Lentil stew updated');
-    expect(await readEntries()).toMatchObject([{ quantity: 250, kcal: 500 }]);
+    expect(await listStoredEntries(services)).toMatchObject([{ quantity: 250, kcal: 500 }]);
   });
 
   it.each([100 / 3, 0.001])(
     'keeps the quantity %d when only the meal changes',
     async (quantity) => {
-      const { readEntries } = await renderDiary({ diaryEntry: [buildEntry({ quantity })] });
+      const services = await renderDiary({ diaryEntry: [buildEntry({ quantity })] });
       await pressButton(/^Lentil stew/);
-      fireEvent.press(await screen.findByRole('radio', { name: 'Dinner' }));
+      await chooseOption('Dinner');
       await pressButton('Save');
       await screen.findByText('Lentil stew updated');
-      expect(await readEntries()).toMatchObject([{ quantity, meal: 'dinner' }]);
+      expect(await listStoredEntries(services)).toMatchObject([{ quantity, meal: 'dinner' }]);
     },
   );
 
@@ -261,21 +261,21 @@ describe('editing an entry', () => {
     ['over-limit', { kcal: 25_000, protein: 6000 }],
   ])('keeps the %s nutrients of a quick entry when its meal changes', async (_kind, nutrients) => {
     const entry = buildEntry({ ...nutrients, quantity: 1, unit: 'serving', basis: null });
-    const { readEntries } = await renderDiary({ diaryEntry: [entry] });
+    const services = await renderDiary({ diaryEntry: [entry] });
     await pressButton(/^Lentil stew/);
     await chooseOption('Dinner');
     await pressButton('Save');
     await screen.findByText('Lentil stew updated');
-    expect(await readEntries()).toEqual([{ ...entry, meal: 'dinner' }]);
+    expect(await listStoredEntries(services)).toEqual([{ ...entry, meal: 'dinner' }]);
   });
 
   it('edits the kcal of a quick entry directly', async () => {
     const entry = buildEntry({ quantity: 1, unit: 'serving', basis: null, protein: null });
-    const { readEntries } = await renderDiary({ diaryEntry: [entry] });
+    const services = await renderDiary({ diaryEntry: [entry] });
     await pressButton(/^Lentil stew/);
     await fillField('Calories', '420');
     await pressButton('Save');
     await screen.findByText('Lentil stew updated');
-    expect(await readEntries()).toMatchObject([{ kcal: 420, protein: null }]);
+    expect(await listStoredEntries(services)).toMatchObject([{ kcal: 420, protein: null }]);
   });
 });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildEntry } from '../../support/builders';
-import { renderDiary } from '../../support/diaryFixtures';
 import { openScreen } from '../../support/renderApp';
+import { renderDiary } from '../../support/renderDiary';
 
 it('says for how many foods a nutrient is known', async () => {
   await renderDiary({ diaryEntry: [buildEntry({ fibre: 4, sugar: null }), buildEntry()] });

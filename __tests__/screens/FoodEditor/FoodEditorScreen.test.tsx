@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { SAMPLE_BARCODES } from '../../../dev/standIns/sampleProducts';
 import { listSavedFoods } from '../../../src/db/repositories/foods';
@@ -6,9 +6,9 @@ import type { Food } from '../../../src/domain/records/food';
 import type { RootStackParams } from '../../../src/navigation/routes';
 import { createScreenCallback } from '../../../src/navigation/screenCallback';
 import { buildFood } from '../../support/builders';
-import { chooseOption, pressButton } from '../../support/pressControls';
 import { createOnboardedServices, openScreen, renderApp } from '../../support/renderApp';
 import { storeRecords } from '../../support/storedRecords';
+import { chooseOption, fillFields, pressButton } from '../../support/userActions';
 
 const VALID_LABEL = { Name: 'Rye bread', Calories: '230', Fat: '2', Carbs: '45', Protein: '8' };
 
@@ -20,12 +20,6 @@ async function openEditor(params: RootStackParams['FoodEditor'], foods: Food[] =
   await openScreen('FoodEditor', { onFood: createScreenCallback(onFood), ...params });
   await screen.findByLabelText('Name');
   return { onFood, readFoods: () => services.database.read(listSavedFoods) };
-}
-
-async function fillFields(textsByLabel: Record<string, string>): Promise<void> {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-  }
 }
 
 describe('FoodEditorScreen', () => {

@@ -2,8 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createScreenCallback } from '../../../src/navigation/screenCallback';
 import { buildFood } from '../../support/builders';
-import { renderDiary } from '../../support/diaryFixtures';
 import { openScreen } from '../../support/renderApp';
+import { renderDiary } from '../../support/renderDiary';
+import { pressButton } from '../../support/userActions';
 
 it('returns the food that the user picks from the search', async () => {
   const food = buildFood({ name: 'Zorbleberry' });
@@ -11,6 +12,6 @@ it('returns the food that the user picks from the search', async () => {
   await renderDiary({ food: [food] });
   await openScreen('FoodPicker', { title: 'Pick', onFood: createScreenCallback(onFood) });
   fireEvent.changeText(await screen.findByRole('searchbox'), 'zorble');
-  fireEvent.press(await screen.findByRole('button', { name: /Zorbleberry/ }));
+  await pressButton(/Zorbleberry/);
   expect(onFood).toHaveBeenCalledWith(food);
 });

@@ -4,6 +4,7 @@ import type { Food } from '../../../src/domain/records/food';
 import { buildFood } from '../../support/builders';
 import { createOnboardedServices, openScreen, renderApp } from '../../support/renderApp';
 import { storeRecords } from '../../support/storedRecords';
+import { fillField, pressButton, runRowAction } from '../../support/userActions';
 
 async function openMyFoods(foods: Food[]): Promise<void> {
   const services = await createOnboardedServices();
@@ -21,7 +22,7 @@ describe('MyFoodsScreen', () => {
 
   it('filters by name without regard to accents', async () => {
     await openMyFoods([buildFood({ name: 'Pâté' }), buildFood()]);
-    fireEvent.changeText(await screen.findByLabelText('Search my foods'), 'pate');
+    await fillField('Search my foods', 'pate');
 
     expect(await screen.findByText('Pâté')).toBeOnTheScreen();
     expect(screen.queryByText('Lentil stew')).toBeNull();
@@ -30,7 +31,7 @@ describe('MyFoodsScreen', () => {
   it('shows an edit after returning from the editor', async () => {
     await openMyFoods([buildFood()]);
     fireEvent.press(await screen.findByText('Lentil stew'));
-    fireEvent.changeText(await screen.findByLabelText('Name'), 'Dal');
+    await fillField('Name', 'Dal');
     fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 
     expect(await screen.findByText('Dal')).toBeOnTheScreen();
@@ -38,10 +39,10 @@ describe('MyFoodsScreen', () => {
 
   it('deletes a row and restores it with Undo', async () => {
     await openMyFoods([buildFood()]);
-    fireEvent(await screen.findByRole('button', { name: /Lentil stew/ }), 'accessibilityAction');
+    await runRowAction(/Lentil stew/, 'delete');
     await screen.findByText('No foods of your own yet');
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Undo' }));
+    await pressButton('Undo');
 
     expect(await screen.findByText('Lentil stew')).toBeOnTheScreen();
   });

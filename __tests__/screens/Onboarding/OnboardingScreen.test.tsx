@@ -3,10 +3,9 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { buildWeighIn } from '../../support/builders';
 import { createTestServices } from '../../support/createTestServices';
-import { fillField } from '../../support/fillField';
-import { chooseOption, pressButton } from '../../support/pressControls';
 import { renderApp } from '../../support/renderApp';
 import { listStoredRecords, storeRecords } from '../../support/storedRecords';
+import { chooseOption, fillField, pressButton } from '../../support/userActions';
 
 async function advanceToActivityStep(weight = '80') {
   const services = await createTestServices();

@@ -3,10 +3,9 @@ import { screen } from '@testing-library/react-native';
 import type { UnitSystem } from '../../../src/domain/units';
 import { updateSettings } from '../../../src/services/settings/settings';
 import { buildProfile, buildWeighIn } from '../../support/builders';
-import { fillField } from '../../support/fillField';
-import { chooseOption, pressButton } from '../../support/pressControls';
 import { createOnboardedServices, openScreen, renderApp } from '../../support/renderApp';
 import { listStoredRecords, storeRecords } from '../../support/storedRecords';
+import { chooseOption, fillField, pressButton } from '../../support/userActions';
 
 async function openProfile(unitSystem: UnitSystem = 'metric') {
   const services = await createOnboardedServices();

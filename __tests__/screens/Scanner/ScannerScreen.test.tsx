@@ -11,9 +11,9 @@ import { setToday } from '../../../src/stores/dateStore';
 import { buildFood } from '../../support/builders';
 import type { TestServices } from '../../support/createTestServices';
 import { emitAppState, mockAppState } from '../../support/emitAppState';
-import { pressButton } from '../../support/pressControls';
 import { createOnboardedServices, openScreen, renderApp } from '../../support/renderApp';
 import { listStoredRecords } from '../../support/storedRecords';
+import { pressButton, scanCode } from '../../support/userActions';
 
 const { oatDrink, missingEnergy, unknown } = SAMPLE_BARCODES;
 const OAT_DRINK = expect.objectContaining({ name: 'Oat drink' });
@@ -23,11 +23,6 @@ let onFood: jest.Mock;
 
 function openScanner(): Promise<void> {
   return openScreen('Scanner', { onFood: createScreenCallback(onFood) });
-}
-
-async function scanCode(code: ScannedCode | string, frameCount = 1): Promise<void> {
-  await waitFor(() => expect(services.camera.findProps()?.isActive).toBe(true));
-  await act(async () => services.camera.emitCode(code, frameCount));
 }
 
 function listRouteNames(): string[] {
@@ -48,7 +43,7 @@ describe('scanning a barcode', () => {
     await screen.findByText('Lentil stew saved');
 
     await openScanner();
-    await scanCode('0036000291452');
+    await scanCode(services, '0036000291452');
 
     const [savedFood] = await services.database.read(listSavedFoods);
     await waitFor(() => expect(onFood).toHaveBeenCalledWith(savedFood));
@@ -57,7 +52,7 @@ describe('scanning a barcode', () => {
   it('sends one request and opens one screen for the same code in 20 frames', async () => {
     const readProduct = jest.spyOn(services.openFoodFacts, 'readProduct');
     await openScanner();
-    await scanCode(unknown, 20);
+    await scanCode(services, unknown, 20);
 
     expect(await screen.findByDisplayValue(unknown)).toBeOnTheScreen();
     expect(readProduct).toHaveBeenCalledTimes(1);
@@ -67,10 +62,10 @@ describe('scanning a barcode', () => {
 
   it('scans again after going back', async () => {
     await openScanner();
-    await scanCode(unknown);
+    await scanCode(services, unknown);
     await pressButton('Back');
     await openScanner();
-    await scanCode(oatDrink);
+    await scanCode(services, oatDrink);
 
     await waitFor(() => expect(onFood).toHaveBeenCalledWith(OAT_DRINK));
   });
@@ -80,7 +75,7 @@ describe('scanning a barcode', () => {
       services.clock.setNow(`${date}T08:30`);
       await act(async () => setToday(date));
       await pressButton('Scan');
-      await scanCode(oatDrink);
+      await scanCode(services, oatDrink);
       await screen.findByText('46 kcal per 100 ml', { exact: false });
       await pressButton(/^Add to Breakfast$/);
     }
@@ -94,14 +89,14 @@ describe('scanning a barcode', () => {
     await saveFood(services, buildFood({ name: 'Oat drink', barcode: oatDrink }));
     await act(async () => services.network.setOnline(false));
     await openScanner();
-    await scanCode(oatDrink);
+    await scanCode(services, oatDrink);
 
     await waitFor(() => expect(onFood).toHaveBeenCalledWith(OAT_DRINK));
   });
 
   it('offers 165 kcal for review when the product has no energy', async () => {
     await openScanner();
-    await scanCode(missingEnergy);
+    await scanCode(services, missingEnergy);
 
     expect(await screen.findByLabelText('Calories')).toHaveDisplayValue('165');
     expect(screen.getByText(/worked them out from the macros/)).toBeOnTheScreen();
@@ -112,7 +107,7 @@ describe('scanning a barcode', () => {
     const read = new Promise<ProductResult>((resolve) => (finishRead = resolve));
     jest.spyOn(services.openFoodFacts, 'readProduct').mockReturnValue(read);
     await openScanner();
-    await scanCode(unknown);
+    await scanCode(services, unknown);
     await pressButton('Close');
 
     await act(async () => finishRead({ status: 'not_found' }));
@@ -125,7 +120,7 @@ describe('scanning another code', () => {
   it('passes a Trendplate QR code to the import preview', async () => {
     const payloadText = '{"version":1,"type":"recipe","data":{}}';
     await openScanner();
-    await scanCode(payloadText);
+    await scanCode(services, payloadText);
 
     expect(navigationRef.getCurrentRoute()).toMatchObject({
       name: 'ImportPreview',
@@ -139,7 +134,7 @@ describe('scanning another code', () => {
     [{ format: 'ean-13', value: null }, /couldn’t be read/],
   ])('explains %j and keeps scanning', async (code, message) => {
     await openScanner();
-    await scanCode(code);
+    await scanCode(services, code);
 
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(services.camera.findProps()?.isActive).toBe(true);

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildWeighIn } from '../../support/builders';
-import { fillField } from '../../support/fillField';
-import { chooseOption, pressButton } from '../../support/pressControls';
 import { createOnboardedServices, openScreen, renderApp } from '../../support/renderApp';
 import { storeRecords } from '../../support/storedRecords';
+import { chooseOption, fillField, pressButton } from '../../support/userActions';
 
 async function openEditor(weighIns: { date: string; kg: number }[] = []) {
   const services = await createOnboardedServices();

@@ -4,8 +4,9 @@ import { Dimensions, StyleSheet } from 'react-native';
 import { Card } from '../../../src/components/base/Card';
 import { ProgressRing } from '../../../src/components/base/ProgressRing';
 import { buildEntry, buildTargetSet } from '../../support/builders';
-import { renderDiary } from '../../support/diaryFixtures';
-import { pressButton } from '../../support/pressControls';
+import { renderDiary } from '../../support/renderDiary';
+import { listStoredEntries } from '../../support/storedRecords';
+import { pressButton } from '../../support/userActions';
 
 const DEFAULT_RING_SIZE = 136;
 
@@ -52,7 +53,7 @@ describe('TodayScreen', () => {
   });
 
   it('repeats only the eaten entries of yesterday’s meal', async () => {
-    const { readEntries } = await renderDiary({
+    const services = await renderDiary({
       diaryEntry: [
         buildEntry({ date: '2027-01-13', name: 'Soup' }),
         buildEntry({ date: '2027-01-13', name: 'Cake', status: 'planned' }),
@@ -60,20 +61,22 @@ describe('TodayScreen', () => {
     });
     await pressButton(/^Same as yesterday/);
     await findSummary('200');
-    expect(await readEntries()).toMatchObject([{ name: 'Soup', meal: 'lunch', status: 'eaten' }]);
+    expect(await listStoredEntries(services)).toMatchObject([
+      { name: 'Soup', meal: 'lunch', status: 'eaten' },
+    ]);
   });
 
   it('moves a meal to the picked date', async () => {
-    const { services, readEntries } = await renderDiary({ diaryEntry: [buildEntry()] });
+    const services = await renderDiary({ diaryEntry: [buildEntry()] });
     await pressButton('Lunch options');
     await pressButton('Move to another day');
     await act(async () => services.DatePicker.pickDate('2027-01-16'));
     await screen.findByText('Nothing logged yet');
-    expect(await readEntries('2027-01-16')).toMatchObject([{ status: 'planned' }]);
+    expect(await listStoredEntries(services, '2027-01-16')).toMatchObject([{ status: 'planned' }]);
   });
 
   it('limits the calendar to 14 days ahead', async () => {
-    const { services } = await renderDiary();
+    const services = await renderDiary();
     await pressButton('Today, open calendar');
     expect(services.DatePicker.findProps().maxDate).toBe('2027-01-28');
   });
@@ -87,14 +90,14 @@ describe('TodayScreen', () => {
   });
 
   it('rolls over to the next day at midnight', async () => {
-    const { services } = await renderDiary({}, { now: '2027-01-14T23:59' });
+    const services = await renderDiary({}, { now: '2027-01-14T23:59' });
     services.clock.setNow('2027-01-15T00:00');
     expect(await screen.findByText(/^Friday,? 15 January/)).toBeOnTheScreen();
   });
 
   it('shows only the last selected day when reads finish out of order', async () => {
     const dates = ['11', '12', '13'].map((day) => `2027-01-${day}`);
-    const { services } = await renderDiary({
+    const services = await renderDiary({
       diaryEntry: dates.map((date) => buildEntry({ date, name: `Food of ${date}` })),
     });
     await findSummary('0');

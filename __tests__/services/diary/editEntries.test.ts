@@ -1,41 +1,37 @@
-import { saveRecords } from '../../../src/db/recordWrites';
-import { listEntriesByDate } from '../../../src/db/repositories/diaryEntries';
 import {
   addQuickEntry,
   copyEntries,
   deleteEntries,
   updateEntries,
 } from '../../../src/services/diary/editEntries';
-import { buildEntry } from '../../support/builders';
+import { buildEntry, TODAY } from '../../support/builders';
 import { createTestServices } from '../../support/createTestServices';
+import { listStoredEntries, storeRecords } from '../../support/storedRecords';
 
 const YESTERDAY = '2027-01-13';
-const TODAY = '2027-01-14';
 const TOMORROW = '2027-01-15';
 
 async function createDiary(entries) {
   const services = await createTestServices();
-  await services.database.write((transaction) => saveRecords(transaction, 'diaryEntry', entries));
-  const readEntries = (date) =>
-    services.database.read((connection) => listEntriesByDate(connection, date));
-  return { services, readEntries };
+  await storeRecords(services, 'diaryEntry', entries);
+  return services;
 }
 
 describe('addQuickEntry', () => {
   it('stores blank macros as unknown', async () => {
-    const { services, readEntries } = await createDiary([]);
+    const services = await createDiary([]);
     const values = { name: 'Quick add', kcal: 350, protein: 20, carbs: null, fat: null };
     await addQuickEntry(services, values, { date: TODAY, meal: 'snacks' });
-    expect(await readEntries(TODAY)).toMatchObject([values]);
+    expect(await listStoredEntries(services, TODAY)).toMatchObject([values]);
   });
 });
 
 describe('copyEntries', () => {
   it('leaves the original in place', async () => {
     const entry = buildEntry({ date: YESTERDAY });
-    const { services, readEntries } = await createDiary([entry]);
+    const services = await createDiary([entry]);
     await copyEntries(services, [entry], TODAY);
-    expect(await readEntries(YESTERDAY)).toEqual([entry]);
+    expect(await listStoredEntries(services, YESTERDAY)).toEqual([entry]);
   });
 
   it.each([
@@ -43,37 +39,41 @@ describe('copyEntries', () => {
     [TOMORROW, 'planned'],
   ])('makes a copy on %s %s', async (date, status) => {
     const entry = buildEntry({ date: YESTERDAY });
-    const { services, readEntries } = await createDiary([entry]);
+    const services = await createDiary([entry]);
     await copyEntries(services, [entry], date);
-    expect(await readEntries(date)).toMatchObject([{ kcal: entry.kcal, status }]);
+    expect(await listStoredEntries(services, date)).toMatchObject([{ kcal: entry.kcal, status }]);
   });
 
   it('keeps the estimate flag', async () => {
     const entry = buildEntry({ isEstimate: true });
-    const { services, readEntries } = await createDiary([entry]);
+    const services = await createDiary([entry]);
     await copyEntries(services, [entry], YESTERDAY);
-    expect(await readEntries(YESTERDAY)).toMatchObject([{ isEstimate: true }]);
+    expect(await listStoredEntries(services, YESTERDAY)).toMatchObject([{ isEstimate: true }]);
   });
 });
 
 describe('updateEntries', () => {
   it('makes an entry planned when it moves to a future date', async () => {
     const entry = buildEntry();
-    const { services, readEntries } = await createDiary([entry]);
+    const services = await createDiary([entry]);
     await updateEntries(services, [entry], { date: TOMORROW });
-    expect(await readEntries(TOMORROW)).toMatchObject([{ id: entry.id, status: 'planned' }]);
+    expect(await listStoredEntries(services, TOMORROW)).toMatchObject([
+      { id: entry.id, status: 'planned' },
+    ]);
   });
 
   it('keeps a future entry eaten when only its meal changes', async () => {
     const entry = buildEntry({ date: TOMORROW, status: 'eaten' });
-    const { services, readEntries } = await createDiary([entry]);
+    const services = await createDiary([entry]);
     await updateEntries(services, [entry], { date: TOMORROW, meal: 'dinner' });
-    expect(await readEntries(TOMORROW)).toMatchObject([{ meal: 'dinner', status: 'eaten' }]);
+    expect(await listStoredEntries(services, TOMORROW)).toMatchObject([
+      { meal: 'dinner', status: 'eaten' },
+    ]);
   });
 
   it('reports no entry when the changes are already applied', async () => {
     const entry = buildEntry({ status: 'planned' });
-    const { services } = await createDiary([entry]);
+    const services = await createDiary([entry]);
     await updateEntries(services, [entry], { status: 'eaten' });
     const { entries } = await updateEntries(services, [entry], { status: 'eaten' });
     expect(entries).toEqual([]);
@@ -81,26 +81,26 @@ describe('updateEntries', () => {
 
   it('restores the date and the status on undo', async () => {
     const entry = buildEntry();
-    const { services, readEntries } = await createDiary([entry]);
+    const services = await createDiary([entry]);
     const { undo } = await updateEntries(services, [entry], { date: TOMORROW });
     await undo();
-    expect(await readEntries(TODAY)).toEqual([entry]);
+    expect(await listStoredEntries(services, TODAY)).toEqual([entry]);
   });
 });
 
 describe('deleteEntries', () => {
   it('deletes only the given entries', async () => {
     const [deletedEntry, keptEntry] = [buildEntry(), buildEntry()];
-    const { services, readEntries } = await createDiary([deletedEntry, keptEntry]);
+    const services = await createDiary([deletedEntry, keptEntry]);
     await deleteEntries(services, [deletedEntry]);
-    expect(await readEntries(TODAY)).toEqual([keptEntry]);
+    expect(await listStoredEntries(services, TODAY)).toEqual([keptEntry]);
   });
 
   it('restores the same entry on undo', async () => {
     const entry = buildEntry();
-    const { services, readEntries } = await createDiary([entry]);
+    const services = await createDiary([entry]);
     const { undo } = await deleteEntries(services, [entry]);
     await undo();
-    expect(await readEntries(TODAY)).toEqual([entry]);
+    expect(await listStoredEntries(services, TODAY)).toEqual([entry]);
   });
 });

@@ -1,36 +1,36 @@
 import { findRecord } from '../../../src/db/recordRows';
-import { deleteRecords, saveRecords } from '../../../src/db/recordWrites';
-import { listEntriesByDate } from '../../../src/db/repositories/diaryEntries';
+import { deleteRecords } from '../../../src/db/recordWrites';
 import { cacheEntitlement, ProRequiredError } from '../../../src/services/billing/entitlement';
 import { logItems } from '../../../src/services/diary/logItems';
-import { buildFood, buildIngredient, buildPantryItem, buildRecipe } from '../../support/builders';
+import {
+  buildFood,
+  buildGramAmount,
+  buildIngredient,
+  buildPantryItem,
+  buildRecipe,
+  TODAY,
+} from '../../support/builders';
 import { createTestServices } from '../../support/createTestServices';
 import { runInTimeZone } from '../../support/runInTimeZone';
+import { listStoredEntries, storeRecords } from '../../support/storedRecords';
 
-const TODAY = '2027-01-14';
 const LUNCH = { date: TODAY, meal: 'lunch' };
-
-function buildGrams(quantity) {
-  return { quantity, unit: 'g', basis: 'g', servingName: null, servingSize: null };
-}
 
 function logFood(services, food, grams, destination = LUNCH) {
   return logItems(
     services,
-    [{ item: { kind: 'food', food }, amount: buildGrams(grams) }],
+    [{ item: { kind: 'food', food }, amount: buildGramAmount(grams) }],
     destination,
   );
-}
-
-function readEntries({ database }, date = TODAY) {
-  return database.read((connection) => listEntriesByDate(connection, date));
 }
 
 describe('logItems', () => {
   it('stores the nutrients of the logged amount', async () => {
     const services = await createTestServices();
     await logFood(services, buildFood({ kcal100: 200, protein100: 10 }), 150);
-    expect(await readEntries(services)).toMatchObject([{ kcal: 300, protein: 15, fibre: null }]);
+    expect(await listStoredEntries(services)).toMatchObject([
+      { kcal: 300, protein: 15, fibre: null },
+    ]);
   });
 
   it.each([
@@ -40,7 +40,7 @@ describe('logItems', () => {
   ])('stores an entry on %s as %s', async (date, status) => {
     const services = await createTestServices();
     await logFood(services, buildFood(), 100, { date, meal: 'dinner' });
-    expect(await readEntries(services, date)).toMatchObject([{ date, status }]);
+    expect(await listStoredEntries(services, date)).toMatchObject([{ date, status }]);
   });
 
   it('saves a database food on its first use', async () => {
@@ -57,7 +57,7 @@ describe('logItems', () => {
     const food = buildFood();
     await logFood(services, food, 150);
     await services.database.write((transaction) => deleteRecords(transaction, 'food', [food.id]));
-    expect(await readEntries(services)).toMatchObject([{ name: food.name, kcal: 300 }]);
+    expect(await listStoredEntries(services)).toMatchObject([{ name: food.name, kcal: 300 }]);
   });
 
   it('keeps the logging order when the clock moves backwards', async () => {
@@ -65,7 +65,10 @@ describe('logItems', () => {
     await logFood(services, buildFood({ name: 'First' }), 100);
     services.clock.advanceMs(-60_000);
     await logFood(services, buildFood({ name: 'Second' }), 100);
-    expect((await readEntries(services)).map(({ name }) => name)).toEqual(['First', 'Second']);
+    expect((await listStoredEntries(services)).map(({ name }) => name)).toEqual([
+      'First',
+      'Second',
+    ]);
   });
 
   it('keeps the date of an entry after a time zone change', async () => {
@@ -75,30 +78,36 @@ describe('logItems', () => {
       await logFood(services, buildFood(), 100, { date: '2027-06-03', meal: 'snacks' });
     });
     await runInTimeZone('America/Los_Angeles', async () => {
-      expect(await readEntries(services, '2027-06-03')).toHaveLength(1);
+      expect(await listStoredEntries(services, '2027-06-03')).toHaveLength(1);
     });
   });
 
   it('logs none of the items when one amount is invalid', async () => {
     const services = await createTestServices();
     const item = { kind: 'food', food: buildFood() };
-    const itemAmounts = [100, 5001].map((grams) => ({ item, amount: buildGrams(grams) }));
+    const itemAmounts = [100, 5001].map((grams) => ({ item, amount: buildGramAmount(grams) }));
     await expect(logItems(services, itemAmounts, LUNCH)).rejects.toThrow();
-    expect(await readEntries(services)).toEqual([]);
+    expect(await listStoredEntries(services)).toEqual([]);
   });
 
   it('passes the estimate flag of a recipe to its entry', async () => {
     const services = await createTestServices();
     const recipe = buildRecipe({ isEstimate: true, ingredients: [buildIngredient()] });
-    await logItems(services, [{ item: { kind: 'recipe', recipe }, amount: buildGrams(50) }], LUNCH);
-    expect(await readEntries(services)).toMatchObject([{ recipeId: recipe.id, isEstimate: true }]);
+    await logItems(
+      services,
+      [{ item: { kind: 'recipe', recipe }, amount: buildGramAmount(50) }],
+      LUNCH,
+    );
+    expect(await listStoredEntries(services)).toMatchObject([
+      { recipeId: recipe.id, isEstimate: true },
+    ]);
   });
 
   it('removes the entry on undo', async () => {
     const services = await createTestServices();
     const { undo } = await logFood(services, buildFood(), 100);
     await undo();
-    expect(await readEntries(services)).toEqual([]);
+    expect(await listStoredEntries(services)).toEqual([]);
   });
 });
 
@@ -107,15 +116,13 @@ describe('logItems from the pantry', () => {
     const services = await createTestServices();
     const food = buildFood();
     const pantryItem = buildPantryItem({ foodId: food.id, packSize: 500, packsInStock: 1 });
-    await services.database.write((transaction) =>
-      saveRecords(transaction, 'pantryItem', [pantryItem]),
-    );
+    await storeRecords(services, 'pantryItem', [pantryItem]);
     await cacheEntitlement(services, { pro, expiresAt: null, checkedAt: '2027-01-14T08:00:00Z' });
     return {
       logGrams: (grams) =>
         logItems(
           services,
-          [{ item: { kind: 'pantry', food, pantryItem }, amount: buildGrams(grams) }],
+          [{ item: { kind: 'pantry', food, pantryItem }, amount: buildGramAmount(grams) }],
           LUNCH,
         ),
       readPackCount: () =>

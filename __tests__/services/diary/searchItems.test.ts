@@ -1,7 +1,7 @@
-import { saveRecords } from '../../../src/db/recordWrites';
 import { searchItems } from '../../../src/services/diary/searchItems';
 import { buildFood, buildRecipe } from '../../support/builders';
 import { createTestDatabase } from '../../support/createTestDatabase';
+import { storeRecords } from '../../support/storedRecords';
 
 describe('searchItems', () => {
   it('applies a typed amount to the matches', async () => {
@@ -15,9 +15,7 @@ describe('searchItems', () => {
 
   it('returns no amount when the typed unit does not apply to the food', async () => {
     const database = await createTestDatabase();
-    await database.write((transaction) =>
-      saveRecords(transaction, 'food', [buildFood({ name: 'Zorbleberry' })]),
-    );
+    await storeRecords({ database }, 'food', [buildFood({ name: 'Zorbleberry' })]);
     const { parts } = await searchItems({ database }, '2 slices zorbleberry', '.');
     expect(parts[0].matches).toMatchObject([{ amount: null }]);
   });
@@ -25,7 +23,7 @@ describe('searchItems', () => {
   it('lists a matching recipe before foods', async () => {
     const database = await createTestDatabase();
     const recipe = buildRecipe({ name: 'Banana bread' });
-    await database.write((transaction) => saveRecords(transaction, 'recipe', [recipe]));
+    await storeRecords({ database }, 'recipe', [recipe]);
     const { parts } = await searchItems({ database }, 'banana', '.');
     expect(parts[0].matches[0].item).toEqual({ kind: 'recipe', recipe });
   });

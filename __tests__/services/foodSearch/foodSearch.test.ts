@@ -6,6 +6,7 @@ import { getFoodSearch } from '../../../src/services/foodSearch/foodSearch';
 import { searchGenericFoods } from '../../../src/services/foodSearch/searchGenericFoods';
 import { buildEntry, buildFood } from '../../support/builders';
 import { createSqlJsExecutor, createTestDatabase } from '../../support/createTestDatabase';
+import { storeRecords } from '../../support/storedRecords';
 
 let database: Database;
 let readFoodCount: number;
@@ -25,7 +26,7 @@ beforeEach(async () => {
 });
 
 function saveFoods(...foods: Food[]) {
-  return database.write((transaction) => saveRecords(transaction, 'food', foods));
+  return storeRecords({ database }, 'food', foods);
 }
 
 function logFood(food: Food, createdAt = '2027-01-14T08:00:00.000Z') {
@@ -71,7 +72,7 @@ describe('matching', () => {
 });
 
 describe('ranking', () => {
-  it("puts the user's own food above the built-in foods", async () => {
+  it("ranks the user's own food above the built-in foods", async () => {
     await saveFoods(buildFood({ name: 'Banana pancakes with syrup' }));
     expect((await searchNames('banana')).slice(0, 2)).toEqual([
       'Banana pancakes with syrup',
@@ -79,12 +80,12 @@ describe('ranking', () => {
     ]);
   });
 
-  it('puts a whole word above an own food that only starts with it', async () => {
+  it('ranks a whole word above an own food that only starts with it', async () => {
     await saveFoods(buildFood({ name: 'Eggplant bake' }));
     expect((await searchNames('egg'))[0]).toBe('Egg');
   });
 
-  it('puts the food that was logged last first', async () => {
+  it('ranks the food that was logged last first', async () => {
     await logFood(buildFood({ name: 'Acme rice' }), '2027-01-12T08:00:00.000Z');
     await logFood(buildFood({ name: 'Best rice' }), '2027-01-13T08:00:00.000Z');
     expect((await searchNames('rice')).slice(0, 2)).toEqual(['Best rice', 'Acme rice']);

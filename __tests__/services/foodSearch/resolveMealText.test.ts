@@ -1,4 +1,3 @@
-import { saveRecords } from '../../../src/db/recordWrites';
 import { toBasisQuantity } from '../../../src/domain/amounts';
 import { resolveTypedAmount } from '../../../src/domain/mealText/typedAmount';
 import type { Food } from '../../../src/domain/records/food';
@@ -6,11 +5,10 @@ import { getFoodSearch } from '../../../src/services/foodSearch/foodSearch';
 import { resolveMealText } from '../../../src/services/foodSearch/resolveMealText';
 import { searchGenericFoods } from '../../../src/services/foodSearch/searchGenericFoods';
 import { buildFood } from '../../support/builders';
-import { createTestDatabase } from '../../support/createTestDatabase';
+import { createSeededDatabase } from '../../support/createSeededDatabase';
 
 async function resolveText(text: string, ownFoods: Food[] = []) {
-  const database = await createTestDatabase();
-  await database.write((transaction) => saveRecords(transaction, 'food', ownFoods));
+  const database = await createSeededDatabase('food', ownFoods);
   return resolveMealText(getFoodSearch(database), text, '.');
 }
 

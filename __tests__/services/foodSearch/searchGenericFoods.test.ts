@@ -21,7 +21,7 @@ describe('searchGenericFoods', () => {
     ['2% milk', 'Semi-skimmed milk (2%)'],
     ['chocolate milk', 'Chocolate milk'],
     ['milk chocolate', 'Milk chocolate'],
-  ])('leads with the plain food for "%s"', (query, expectedName) => {
+  ])('ranks the plain food first for "%s"', (query, expectedName) => {
     expect(findFirstName(query)).toBe(expectedName);
   });
 
@@ -43,7 +43,7 @@ describe('searchGenericFoods', () => {
     ['tomatoes', 'tomato'],
     ['strawberry', 'strawberries'],
     ['yoghurt', 'yogurt'],
-  ])('leads with the same food for "%s" and "%s"', (query, equivalentQuery) => {
+  ])('ranks the same food first for "%s" and "%s"', (query, equivalentQuery) => {
     expect(findFirstName(query)).toBe(searchGenericFoods(equivalentQuery)[0]?.name ?? 'no result');
   });
 

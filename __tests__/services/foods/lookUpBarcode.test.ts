@@ -3,14 +3,13 @@ import {
   type OpenFoodFactsMode,
 } from '../../../dev/standIns/openFoodFacts';
 import { SAMPLE_BARCODES } from '../../../dev/standIns/sampleProducts';
-import { saveRecords } from '../../../src/db/recordWrites';
 import { listSavedFoods } from '../../../src/db/repositories/foods';
 import { deriveProductId } from '../../../src/domain/ids';
 import type { Food } from '../../../src/domain/records/food';
 import { lookUpBarcode, resolveSearchHit } from '../../../src/services/foods/lookUpBarcode';
 import type { ProductResult } from '../../../src/services/openFoodFacts/results';
 import { buildFood } from '../../support/builders';
-import { createTestDatabase } from '../../support/createTestDatabase';
+import { createSeededDatabase } from '../../support/createSeededDatabase';
 
 const { oatDrink, missingNutrients, unknown } = SAMPLE_BARCODES;
 const UPC_E = '04252614';
@@ -18,8 +17,7 @@ const EXPANDED_UPC_E = '0042100005264';
 const NUTRIENTS = { kcal100: 40, protein100: 0, carbs100: 10, fat100: 0 };
 
 async function createServices(mode: OpenFoodFactsMode = 'ok', foods: Food[] = []) {
-  const database = await createTestDatabase();
-  await database.write((transaction) => saveRecords(transaction, 'food', foods));
+  const database = await createSeededDatabase('food', foods);
   return { database, openFoodFacts: createOpenFoodFactsStandIn(() => mode) };
 }
 

@@ -4,11 +4,10 @@ import {
   type OnboardingAnswers,
 } from '../../../src/services/onboarding/completeOnboarding';
 import { SETTINGS, updateSettings } from '../../../src/services/settings/settings';
-import { buildProfile, buildWeighIn } from '../../support/builders';
+import { buildProfile, buildWeighIn, TODAY } from '../../support/builders';
 import { createTestServices } from '../../support/createTestServices';
 import { listStoredRecords, listStoredVersions, storeRecords } from '../../support/storedRecords';
 
-const TODAY = '2027-01-14';
 const ANSWERS: OnboardingAnswers = {
   profile: buildProfile(),
   weightKg: 80,

@@ -1,6 +1,8 @@
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import {
   createOpenFoodFactsClient,
   type OpenFoodFactsClient,
@@ -11,7 +13,6 @@ type Responder = (response: ServerResponse) => void;
 
 const BARCODE = '5012345678900';
 const OAT_DRINK = { code: BARCODE, product_name: 'Oat drink', nutriments: { fat_100g: 1.5 } };
-const MINUTE_MS = 60_000;
 
 let requests: IncomingMessage[];
 let sendResponse: Responder;
@@ -193,7 +194,7 @@ describe('the cache', () => {
     [60, 2],
   ])('after %d minutes has sent %d requests for two reads', async (minutes, requestCount) => {
     await client.readProduct(BARCODE);
-    nowMs += minutes * MINUTE_MS;
+    nowMs += minutes * millisecondsInMinute;
     await client.readProduct(BARCODE);
 
     expect(requests).toHaveLength(requestCount);
@@ -224,7 +225,7 @@ describe('the rate limits', () => {
 
   it('allows reads again after a minute', async () => {
     await readDistinctProducts(15);
-    nowMs += MINUTE_MS;
+    nowMs += millisecondsInMinute;
 
     expect(await client.readProduct(BARCODE)).toMatchObject({ status: 'found' });
   });

@@ -1,9 +1,8 @@
-import { findTargetSetForDate } from '../../../src/db/repositories/targetSets';
 import type { Services } from '../../../src/services/services';
 import { changeTargets } from '../../../src/services/targets/changeTargets';
 import { buildTargetSet } from '../../support/builders';
 import { createTestServices } from '../../support/createTestServices';
-import { listStoredRecords, storeRecords } from '../../support/storedRecords';
+import { findStoredTargetSet, listStoredRecords, storeRecords } from '../../support/storedRecords';
 
 const THURSDAY = '2027-01-14';
 const FRIDAY = '2027-01-15';
@@ -19,18 +18,17 @@ function changeKcal(services: Services, kcal: number) {
   return changeTargets(services, { targets: { ...TARGETS, kcal }, origin: 'custom' });
 }
 
-function findTargetSet({ database }: Services, date: string) {
-  return database.read((connection) => findTargetSetForDate(connection, date));
-}
-
 describe('changeTargets', () => {
   it('keeps the old target on Thursday after a change on Friday', async () => {
     const services = await createServicesOnFriday();
 
     await changeKcal(services, 1800);
 
-    expect(await findTargetSet(services, THURSDAY)).toMatchObject({ kcal: 2000 });
-    expect(await findTargetSet(services, FRIDAY)).toMatchObject({ kcal: 1800, origin: 'custom' });
+    expect(await findStoredTargetSet(services, THURSDAY)).toMatchObject({ kcal: 2000 });
+    expect(await findStoredTargetSet(services, FRIDAY)).toMatchObject({
+      kcal: 1800,
+      origin: 'custom',
+    });
   });
 
   it('applies the later of two changes in the same millisecond', async () => {
@@ -39,7 +37,7 @@ describe('changeTargets', () => {
     await changeKcal(services, 1800);
     await changeKcal(services, 1900);
 
-    expect(await findTargetSet(services, FRIDAY)).toMatchObject({ kcal: 1900 });
+    expect(await findStoredTargetSet(services, FRIDAY)).toMatchObject({ kcal: 1900 });
   });
 
   it('adds no set when the figures differ only by rounding', async () => {

@@ -6,6 +6,7 @@ import { Card } from '../../components/base/Card';
 import { IconButton } from '../../components/base/IconButton';
 import { OpenFoodFactsCredit } from '../../components/food/OpenFoodFactsCredit';
 import { FormField } from '../../components/form/FormField';
+import { SaveButton } from '../../components/form/SaveButton';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { SectionLabel } from '../../components/layout/SectionLabel';
@@ -60,11 +61,7 @@ export function FoodEditorForm({ draft, savedFood, ...screenProps }: FoodEditorF
       footer={
         <>
           <CompositionError form={form} draft={draft} />
-          <Button
-            title={getText('common.save')}
-            onPress={saveAction.run}
-            isLoading={saveAction.isPending}
-          />
+          <SaveButton action={saveAction} />
         </>
       }
     >

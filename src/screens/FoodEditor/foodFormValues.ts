@@ -26,7 +26,7 @@ export interface FoodFormValues {
 
 const STORED_FORMAT: LabelFormat = { referenceAmount: 100, energyUnit: 'kcal' };
 
-export function mapNutrients<Value>(
+function mapNutrients<Value>(
   getValue: (nutrient: LabelNutrient) => Value,
 ): Record<LabelNutrient, Value> {
   const entries = LABEL_NUTRIENTS.map((nutrient) => [nutrient, getValue(nutrient)]);

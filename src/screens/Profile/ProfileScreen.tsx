@@ -1,9 +1,9 @@
 import { FormProvider, useController } from 'react-hook-form';
 
-import { Button } from '../../components/base/Button';
 import { Card, ListCard } from '../../components/base/Card';
 import { ListRow } from '../../components/base/ListRow';
 import { LoadingState } from '../../components/feedback/LoadingState';
+import { SaveButton } from '../../components/form/SaveButton';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { SectionLabel } from '../../components/layout/SectionLabel';
@@ -38,13 +38,7 @@ function ProfileForm({ profile, trendKg, navigation }: ProfileFormProps) {
   return (
     <Screen
       header={<ScreenHeader title={getText('profile.title')} />}
-      footer={
-        <Button
-          title={getText('common.save')}
-          isLoading={saveAction.isPending}
-          onPress={saveAction.run}
-        />
-      }
+      footer={<SaveButton action={saveAction} />}
     >
       <SectionLabel>{getText('profile.goal')}</SectionLabel>
       <GoalOptions

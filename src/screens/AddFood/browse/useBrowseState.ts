@@ -40,7 +40,7 @@ export function useBrowseState(destination: Destination) {
     services.haptics.playLightImpact();
   }
 
-  /** Logs `itemAmount`, or takes it back if this visit to the sheet logged it. */
+  /** Logs `itemAmount`, or removes its entry if it was logged since the sheet opened. */
   function toggleItem(itemAmount: ItemAmount) {
     const key = getAdditionKey(itemAmount, destination);
     if (pendingKeys.current.has(key)) return;

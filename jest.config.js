@@ -45,6 +45,8 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which halves the speed on a two-core CI machine.
+  maxWorkers: '100%',
   // The first test of a screen also pays for transforming React Native.
   testTimeout: 60_000,
   projects: [

@@ -1,5 +1,5 @@
 import { findProfile } from '../db/repositories/profiles';
-import { listTargetSets } from '../db/repositories/targetSets';
+import { hasTargetSet } from '../db/repositories/targetSets';
 import { profiles, targetSets } from '../db/schema/records';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
@@ -9,6 +9,6 @@ export function useIsOnboarded(): boolean | undefined {
     key: ['isOnboarded'],
     tables: [profiles, targetSets],
     read: async (connection) =>
-      (await findProfile(connection)) !== null && (await listTargetSets(connection)).length > 0,
+      (await findProfile(connection)) !== null && (await hasTargetSet(connection)),
   });
 }

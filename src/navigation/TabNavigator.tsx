@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { makeStyles } from '@rneui/themed';
+import { memo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components/base/Icon';
@@ -27,7 +28,8 @@ const TABS: Record<keyof TabParams, { label: TextKey; icon: IconName; focusedIco
   Settings: { label: 'tabs.settings', icon: 'settings-outline', focusedIcon: 'settings' },
 };
 
-export function TabNavigator() {
+/** Memoised, so that opening the Add Food sheet does not render the tabs again. */
+export const TabNavigator = memo(function TabNavigator() {
   const styles = useStyles();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -74,7 +76,7 @@ export function TabNavigator() {
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   tabBar: {

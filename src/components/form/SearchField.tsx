@@ -7,7 +7,10 @@ import { useColors } from '../../theme/useColors';
 import { Icon } from '../base/Icon';
 import { IconButton } from '../base/IconButton';
 
-interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
+interface SearchFieldProps extends Pick<
+  TextInputProps,
+  'autoFocus' | 'onFocus' | 'onSubmitEditing'
+> {
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;

@@ -4,6 +4,7 @@ import type { Food } from '../../domain/records/food';
 import type { Connection } from '../database';
 import { foods } from '../schema/records';
 
+const NO_LIMIT = -1;
 const BY_NAME = sql`${foods.name} collate nocase`;
 
 /** Every saved food, including built-in foods that the user has logged. */
@@ -12,12 +13,13 @@ export function listSavedFoods(connection: Connection): Promise<Food[]> {
 }
 
 /** Foods that the user created, imported or scanned. */
-export function listOwnFoods(connection: Connection): Promise<Food[]> {
+export function listOwnFoods(connection: Connection, limit = NO_LIMIT): Promise<Food[]> {
   return connection
     .select()
     .from(foods)
     .where(or(ne(foods.source, 'database'), isNotNull(foods.barcode)))
-    .orderBy(BY_NAME);
+    .orderBy(BY_NAME)
+    .limit(limit);
 }
 
 export function listFavouriteFoods(connection: Connection): Promise<Food[]> {

@@ -7,6 +7,11 @@ import { targetSets } from '../schema/records';
 
 const NEWEST_FIRST = [desc(targetSets.effectiveFrom), desc(targetSets.createdAt), targetSets.id];
 
+export async function hasTargetSet(connection: Connection): Promise<boolean> {
+  const rows = await connection.select({ id: targetSets.id }).from(targetSets).limit(1);
+  return rows.length > 0;
+}
+
 export function listTargetSets(connection: Connection): Promise<TargetSet[]> {
   return connection
     .select()

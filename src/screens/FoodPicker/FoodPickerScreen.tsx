@@ -16,7 +16,7 @@ import { foods as foodsTable } from '../../db/schema/records';
 import type { LogItem } from '../../domain/logItems';
 import { isOpenFoodFactsProduct, type Food } from '../../domain/records/food';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import { useFoodSearch, usePreparedFoodSearch } from '../../hooks/useFoodSearch';
+import { useFoodSearch, usePrepareFoodSearch } from '../../hooks/useFoodSearch';
 import { useSearchText, type SearchText } from '../../hooks/useSearchText';
 import { formatKcalPer100, joinDetails } from '../../localization/formatAmounts';
 import { getText } from '../../localization/text';
@@ -89,7 +89,7 @@ function MatchingFoods({ search, onFood }: FoodListProps & { search: SearchText 
 export function FoodPickerScreen({ navigation, route }: ScreenProps<'FoodPicker'>) {
   const styles = useStyles();
   const search = useSearchText();
-  usePreparedFoodSearch();
+  const prepareFoodSearch = usePrepareFoodSearch();
 
   function returnFood(food: Food) {
     if (!navigation.isFocused()) return;
@@ -117,6 +117,7 @@ export function FoodPickerScreen({ navigation, route }: ScreenProps<'FoodPicker'
           placeholder={getText('addFood.search')}
           value={search.text}
           onChangeText={search.setText}
+          onFocus={prepareFoodSearch}
           onSubmitEditing={search.submitText}
           autoFocus
         />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { makeStyles } from '@rneui/themed';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '../../components/base/Card';
@@ -54,7 +55,11 @@ function describeMacro({ macro, eaten, target }: MacroProgress): string {
   });
 }
 
-export function DaySummary({ day: { date, entries, targets } }: { day: Day }) {
+export const DaySummary = memo(function DaySummary({
+  day: { date, entries, targets },
+}: {
+  day: Day;
+}) {
   const styles = useStyles();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
@@ -112,7 +117,7 @@ export function DaySummary({ day: { date, entries, targets } }: { day: Day }) {
       </Card>
     </Touchable>
   );
-}
+});
 
 const useStyles = makeStyles(({ spacing }) => ({
   card: { alignItems: 'center', gap: spacing.lg },

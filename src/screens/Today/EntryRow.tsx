@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { EstimateBadge } from '../../components/base/Badge';
 import { IconButton } from '../../components/base/IconButton';
 import { SwipeToDelete } from '../../components/base/SwipeToDelete';
@@ -11,7 +13,8 @@ import { formatKcal, formatNumber } from '../../localization/formatNumbers';
 import { getText } from '../../localization/text';
 import { openAddFood } from '../../stores/addFoodStore';
 
-export function EntryRow({ entry }: { entry: DiaryEntry }) {
+/** Memoised: a refetch keeps the identity of unchanged entries, and each row owns a gesture. */
+export const EntryRow = memo(function EntryRow({ entry }: { entry: DiaryEntry }) {
   const { removeEntries, markEaten } = useDiaryActions();
   const amount = formatAmount(entry);
 
@@ -54,4 +57,4 @@ export function EntryRow({ entry }: { entry: DiaryEntry }) {
       )}
     </SwipeToDelete>
   );
-}
+});

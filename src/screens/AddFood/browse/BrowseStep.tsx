@@ -2,7 +2,7 @@ import { makeStyles } from '@rneui/themed';
 
 import { Column } from '../../../components/base/Stack';
 import { SearchField } from '../../../components/form/SearchField';
-import { usePreparedFoodSearch } from '../../../hooks/useFoodSearch';
+import { usePrepareFoodSearch } from '../../../hooks/useFoodSearch';
 import { getText } from '../../../localization/text';
 import type { AddFoodStep } from '../../../stores/addFoodStore';
 import type { StepProps } from '../stepProps';
@@ -23,7 +23,7 @@ export function BrowseStep({ state, focusesSearch, onStep, ...props }: BrowseSte
   const styles = useStyles();
   const { search } = state;
   const listProps = { state, destination: props.destination, onStep };
-  usePreparedFoodSearch();
+  const prepareFoodSearch = usePrepareFoodSearch();
 
   return (
     <Column isFlexible>
@@ -33,6 +33,7 @@ export function BrowseStep({ state, focusesSearch, onStep, ...props }: BrowseSte
           placeholder={getText('addFood.search')}
           value={search.text}
           onChangeText={search.setText}
+          onFocus={prepareFoodSearch}
           onSubmitEditing={search.submitText}
           autoFocus={focusesSearch}
           isOnSurface

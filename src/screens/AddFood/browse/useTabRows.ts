@@ -23,12 +23,13 @@ const PAGE_SIZE = 50;
 async function listItems(
   connection: Connection,
   tab: Exclude<BrowseTab, 'recents'>,
+  rowLimit: number,
 ): Promise<LogItem[]> {
   switch (tab) {
     case 'favourites':
       return (await listFavouriteFoods(connection)).map(toFoodItem);
     case 'myFoods':
-      return (await listOwnFoods(connection)).map(toFoodItem);
+      return (await listOwnFoods(connection, rowLimit)).map(toFoodItem);
     case 'recipes':
       return (await listRecipes(connection)).map(toRecipeItem);
     case 'pantry':
@@ -54,7 +55,7 @@ export function useTabRows(tab: BrowseTab, meal: Meal) {
     keepsPreviousResult: true,
     async read(connection): Promise<ItemListRow[]> {
       if (tab === 'recents') return listRecentRows(connection, meal);
-      const items = await listItems(connection, tab);
+      const items = await listItems(connection, tab, rowLimit);
       return attachLastAmounts(connection, items.slice(0, rowLimit));
     },
   });

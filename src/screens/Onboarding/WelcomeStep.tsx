@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { makeStyles } from '@rneui/themed';
-import { useWindowDimensions } from 'react-native';
 
 import { Button } from '../../components/base/Button';
 import { Column, Row } from '../../components/base/Stack';
@@ -8,6 +7,7 @@ import { AppIdentity } from '../../components/layout/AppIdentity';
 import { FeatureList } from '../../components/layout/FeatureList';
 import { Screen } from '../../components/layout/Screen';
 import { useServices } from '../../context/ServicesContext';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { getText } from '../../localization/text';
 
 const HIGHLIGHTS = [
@@ -16,14 +16,12 @@ const HIGHLIGHTS = [
   { name: 'private', icon: 'phone-portrait-outline' },
 ] as const;
 
-/** In a shorter window the buttons would cover the highlights. */
-const MIN_HEIGHT_FOR_HIGHLIGHTS = 740;
-
 export function WelcomeStep({ onStart }: { onStart: () => void }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { apiUrl } = useServices();
-  const hasHighlights = useWindowDimensions().height >= MIN_HEIGHT_FOR_HIGHLIGHTS;
+  // In a short window the buttons would cover the highlights.
+  const hasHighlights = !useIsShortWindow();
   const footer = (
     <>
       <Button title={getText('onboarding.start')} onPress={onStart} />

@@ -1,3 +1,5 @@
+import { makeStyles } from '@rneui/themed';
+
 import { Button } from '../../components/base/Button';
 import { Column } from '../../components/base/Stack';
 import { Heading, Text } from '../../components/base/Text';
@@ -6,6 +8,7 @@ import { Notice } from '../../components/feedback/Notice';
 import { FeatureList } from '../../components/layout/FeatureList';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { getText } from '../../localization/text';
 import type { ScreenProps } from '../../navigation/routes';
 import { PaywallFooter } from './PaywallFooter';
@@ -21,9 +24,18 @@ const FEATURES = [
 ] as const;
 
 export function PaywallScreen({ route }: ScreenProps<'Paywall'>) {
+  const styles = useStyles();
   const paywall = usePaywall(route.params.onUnlocked);
   const { status, proStatus, purchaseAction, restoreAction } = paywall;
   const isPro = status === 'pro';
+  // In a short window the feature list would push the plans below the footer.
+  const hasPlansFirst = useIsShortWindow();
+  const plans = (
+    <>
+      {status === 'loading' && <LoadingState />}
+      {status === 'ready' && <ProductOptions paywall={paywall} />}
+    </>
+  );
   const restoreButton = (
     <Button
       title={getText('paywall.restore')}
@@ -32,6 +44,7 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>) {
       isDisabled={status === 'offline' || purchaseAction.isPending}
       isLoading={restoreAction.isPending}
       onPress={restoreAction.run}
+      style={styles.restoreButton}
     />
   );
 
@@ -55,6 +68,7 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>) {
       {!isPro && proStatus.expiryText && (
         <Notice message={getText('paywall.lapsed', { date: proStatus.expiryText })} />
       )}
+      {hasPlansFirst && plans}
       <FeatureList
         features={FEATURES.map(({ name, icon }) => ({
           icon,
@@ -62,8 +76,12 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>) {
           subtitle: getText(`paywall.features.${name}.subtitle`),
         }))}
       />
-      {status === 'loading' && <LoadingState />}
-      {status === 'ready' && <ProductOptions paywall={paywall} />}
+      {!hasPlansFirst && plans}
     </Screen>
   );
 }
+
+const useStyles = makeStyles(({ spacing }) => ({
+  // Offsets the button's padding, so that its title ends at the gutter.
+  restoreButton: { marginRight: -spacing.md },
+}));

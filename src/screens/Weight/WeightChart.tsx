@@ -6,6 +6,7 @@ import { Chart } from '../../components/charts/Chart';
 import { DotsMark, LineMark, ReferenceLineMark } from '../../components/charts/marks';
 import { listTrendPoints } from '../../domain/trend';
 import { convertFromKg, type WeightUnit } from '../../domain/units';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { joinDetails } from '../../localization/formatAmounts';
 import { formatDate, formatRelativeDate } from '../../localization/formatDates';
 import { formatWeight } from '../../localization/formatNumbers';
@@ -14,6 +15,7 @@ import type { WeightOverview } from '../../services/weight/weightOverview';
 import { useColors } from '../../theme/useColors';
 
 const CHART_HEIGHT = 216;
+const SHORT_WINDOW_CHART_HEIGHT = 172;
 const MIN_AXIS_SPAN_KG = 1;
 const MAX_LARGE_DOT_COUNT = 31;
 const GRADIENT_ID = 'weightTrendFill';
@@ -37,6 +39,7 @@ function isLineVertex(day: ChartDay, index: number, days: ChartDay[]): boolean {
 
 export function WeightChart({ overview, unit }: { overview: WeightOverview; unit: WeightUnit }) {
   const colors = useColors();
+  const isShortWindow = useIsShortWindow();
   const { range, goal, trendKg } = overview;
   const days = listChartDays(overview);
   const samples = days.flatMap(({ index, weighIn }) => (weighIn ? { index, kg: weighIn.kg } : []));
@@ -91,7 +94,7 @@ export function WeightChart({ overview, unit }: { overview: WeightOverview; unit
 
   return (
     <Chart
-      height={CHART_HEIGHT}
+      height={isShortWindow ? SHORT_WINDOW_CHART_HEIGHT : CHART_HEIGHT}
       summary={getText('weight.chartSummary', {
         count: samples.length,
         date: formatDate(range.startDate, 'withYear'),

@@ -43,25 +43,33 @@ export function WeightScreen() {
     );
   }
 
+  const addButton = (
+    <Button
+      title={getText('weight.add')}
+      icon="add"
+      onPress={() => navigation.navigate('WeighInEditor')}
+    />
+  );
+
   return (
     <Screen header={header}>
       {overview ? (
-        <TrendCard overview={overview} dayCount={dayCount} onDayCountChange={setDayCount} />
+        <>
+          <TrendCard overview={overview} dayCount={dayCount} onDayCountChange={setDayCount} />
+          {addButton}
+          <GoalRow goal={overview.goal} />
+        </>
       ) : (
         <Card>
           <EmptyState
             icon="analytics-outline"
             title={getText('weight.emptyTitle')}
             message={getText('weight.emptyMessage')}
-          />
+          >
+            {addButton}
+          </EmptyState>
         </Card>
       )}
-      <Button
-        title={getText('weight.add')}
-        icon="add"
-        onPress={() => navigation.navigate('WeighInEditor')}
-      />
-      {overview && <GoalRow goal={overview.goal} />}
       <ListCard>
         {history.slice(0, RECENT_ROW_COUNT).map((weighIn) => (
           <WeighInRow key={weighIn.date} weighIn={weighIn} />

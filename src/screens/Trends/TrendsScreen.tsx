@@ -1,4 +1,5 @@
 import { makeStyles } from '@rneui/themed';
+import { isSameYear } from 'date-fns';
 
 import { Button } from '../../components/base/Button';
 import { Card } from '../../components/base/Card';
@@ -10,7 +11,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { LoadingState } from '../../components/feedback/LoadingState';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import type { DateRange } from '../../domain/dates';
+import { parseLocalDate, type DateRange } from '../../domain/dates';
 import {
   MIN_TODAY_PCT_OF_TARGET,
   summarizeIntake,
@@ -23,6 +24,14 @@ import { useToday } from '../../stores/dateStore';
 import { IntakeCard } from './IntakeCard';
 import { MacroAveragesCard } from './MacroAveragesCard';
 import { PERIODS, useTrends } from './useTrends';
+
+function formatRange({ startDate, endDate }: DateRange): string {
+  const isWithinOneYear = isSameYear(parseLocalDate(startDate), parseLocalDate(endDate));
+  return getText('trends.range', {
+    start: formatDate(startDate, isWithinOneYear ? 'dayMonth' : 'withYear'),
+    end: formatDate(endDate, 'withYear'),
+  });
+}
 
 function PeriodSummary({ range, days }: { range: DateRange; days: IntakeDay[] }) {
   const today = useToday();
@@ -71,10 +80,7 @@ export function TrendsScreen() {
           onPress={() => setPageIndex(pageIndex + 1)}
         />
         <Text variant="bodyStrong" align="center" aria-live="polite" style={styles.range}>
-          {getText('trends.range', {
-            start: formatDate(range.startDate, 'dayMonth'),
-            end: formatDate(range.endDate, 'withYear'),
-          })}
+          {formatRange(range)}
         </Text>
         <IconButton
           icon="chevron-forward"

@@ -1,3 +1,5 @@
+import { makeStyles } from '@rneui/themed';
+
 import type { Action } from '../../hooks/useAction';
 import { getText } from '../../localization/text';
 import { Button } from '../base/Button';
@@ -11,6 +13,7 @@ interface FileRowProps {
 
 /** Shows the file that the user picked, with a button to pick another. */
 export function FileRow({ title, fileName, pickAction }: FileRowProps) {
+  const styles = useStyles();
   return (
     <ListRow
       icon="document-text-outline"
@@ -23,8 +26,14 @@ export function FileRow({ title, fileName, pickAction }: FileRowProps) {
           isCompact
           isLoading={pickAction.isPending}
           onPress={pickAction.run}
+          style={styles.changeButton}
         />
       }
     />
   );
 }
+
+const useStyles = makeStyles(({ spacing }) => ({
+  // Offsets the button's padding, so that its title lines up with the values of other rows.
+  changeButton: { marginHorizontal: -spacing.md },
+}));

@@ -1,5 +1,5 @@
 import { Button } from '../../components/base/Button';
-import { Card } from '../../components/base/Card';
+import { Column } from '../../components/base/Stack';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { LoadingState } from '../../components/feedback/LoadingState';
 import { useServices } from '../../context/ServicesContext';
@@ -18,20 +18,21 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
 
   if (apiUrl === null) {
     return (
-      <AccountFrame>
-        <Card>
+      <AccountFrame
+        footer={
+          <Button
+            title={getText('account.noServer.action')}
+            onPress={() => navigation.navigate('YourData')}
+          />
+        }
+      >
+        <Column isFlexible justify="center">
           <EmptyState
             icon="cloud-offline-outline"
             title={getText('account.noServer.title')}
             message={getText('account.noServer.message')}
-          >
-            <Button
-              title={getText('account.noServer.action')}
-              variant="secondary"
-              onPress={() => navigation.navigate('YourData')}
-            />
-          </EmptyState>
-        </Card>
+          />
+        </Column>
       </AccountFrame>
     );
   }

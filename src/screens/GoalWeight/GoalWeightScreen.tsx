@@ -62,6 +62,7 @@ function GoalWeightForm({ goalWeightKg }: { goalWeightKg: number | null }) {
         <Button
           title={getText('goalWeight.remove')}
           variant="destructive"
+          icon="trash-outline"
           onPress={removeAction.run}
         />
       )}

@@ -72,10 +72,12 @@ export function QuestionStep({ header, question, isPending, onAnswer }: Question
         />
       }
     >
-      <Heading variant="title">{title}</Heading>
-      <Text color="textSecondary">
-        {getText(`import.questions.${question.option}.message`, { example: question.example })}
-      </Text>
+      <Column gap="xs">
+        <Heading variant="title">{title}</Heading>
+        <Text color="textSecondary">
+          {getText(`import.questions.${question.option}.message`, { example: question.example })}
+        </Text>
+      </Column>
       <Column gap="md" role="radiogroup" aria-label={title}>
         {choices.map((choice, index) => (
           <OptionCard

@@ -39,7 +39,7 @@ export function ProgressStep({ header, fraction }: { header: ReactNode; fraction
   const percent = Math.floor(fraction * 100);
   return (
     <Screen header={header}>
-      <Column isFlexible justify="center" align="center" gap="sm">
+      <Column isFlexible justify="center" align="center" gap="lg">
         <Column
           accessible
           role="progressbar"
@@ -54,10 +54,12 @@ export function ProgressStep({ header, fraction }: { header: ReactNode; fraction
             </Text>
           </ProgressRing>
         </Column>
-        <Heading align="center">{getText('import.progressTitle')}</Heading>
-        <Text color="textSecondary" align="center">
-          {getText('import.progressMessage')}
-        </Text>
+        <Column gap="sm">
+          <Heading align="center">{getText('import.progressTitle')}</Heading>
+          <Text color="textSecondary" align="center">
+            {getText('import.progressMessage')}
+          </Text>
+        </Column>
       </Column>
     </Screen>
   );

@@ -34,6 +34,8 @@ test('Add Food', async ({ page }) => {
     .first()
     .click();
   await expect(sheet.getByText('1 food added')).toBeVisible();
+  // A click that is retried while the sheet opens scrolls its row to the top of the list.
+  await sheet.getByText('Usual at breakfast').scrollIntoViewIfNeeded();
   await captureScreen(page, 'add-food');
 
   await sheet.getByRole('tab', { name: 'Pantry' }).click();

@@ -14,12 +14,15 @@ const VIEWPORTS = process.env.SCREENSHOTS_QUICK
   ? [PHONE_VIEWPORT]
   : [PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT];
 
-/** Waits for two identical frames. A screen that keeps animating is saved as its last frame. */
+/**
+ * Waits for two identical frames. CSS animations are disabled, or a spinner would outlast the state
+ * that shows it. A screen that keeps animating is saved as its last frame.
+ */
 async function saveStableScreenshot(page: Page, filePath: string): Promise<void> {
-  let previousFrame = await page.screenshot();
+  let previousFrame = await page.screenshot({ animations: 'disabled' });
   for (let frameCount = 1; frameCount < MAX_FRAME_COUNT; frameCount += 1) {
     await page.waitForTimeout(FRAME_INTERVAL_MS);
-    const frame = await page.screenshot({ path: filePath });
+    const frame = await page.screenshot({ path: filePath, animations: 'disabled' });
     if (frame.equals(previousFrame)) return;
     previousFrame = frame;
   }

@@ -40,7 +40,7 @@ describe('ProductSearchResults', () => {
   it('credits Open Food Facts beside its hits', async () => {
     await submitQuery('millrace');
 
-    expect(await screen.findByRole('link', { name: /Open Database Licence/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('link', { name: /Open Database License/ })).toBeOnTheScreen();
   });
 
   it('appends the next page', async () => {

@@ -61,6 +61,13 @@ describe('FoodEditorScreen', () => {
     await waitFor(() => expect(onFood).toHaveBeenCalledTimes(1));
   });
 
+  it('does not say that a food with impossible calories can be saved', async () => {
+    await openEditor({ draft: buildFood({ kcal100: 400 }) });
+    await fillFields({ Calories: '1510' });
+
+    expect(screen.queryByText(/You can still save/)).not.toBeOnTheScreen();
+  });
+
   it('warns when the calories do not match the macros', async () => {
     await openEditor({ draft: buildFood({ kcal100: 400 }) });
 
@@ -82,7 +89,7 @@ describe('FoodEditorScreen', () => {
     await openEditor({ draft: { ...product, source: 'database', reason: 'missing_values' } });
 
     expect(await screen.findAllByText('Enter a number.')).toHaveLength(2);
-    expect(screen.getByRole('link', { name: /Open Database Licence/ })).toBeOnTheScreen();
+    expect(screen.getByRole('link', { name: /Open Database License/ })).toBeOnTheScreen();
   });
 
   it('returns the product when a retried lookup finds it', async () => {

@@ -9,10 +9,7 @@ export function LockedState({ title, message }: { title: string; message: string
   const navigation = useNavigation();
   return (
     <EmptyState icon="lock-closed-outline" title={title} message={message}>
-      <Button
-        title={getText('addFood.pantryLocked.action')}
-        onPress={() => navigation.navigate('Paywall', {})}
-      />
+      <Button title={getText('common.seePro')} onPress={() => navigation.navigate('Paywall', {})} />
     </EmptyState>
   );
 }

@@ -7,7 +7,7 @@ import { getText } from '../../localization/text';
 import { useColors } from '../../theme/useColors';
 import { Button } from '../base/Button';
 import { Column, Row } from '../base/Stack';
-import { Caption } from '../base/Text';
+import { Caption, Text } from '../base/Text';
 import { Notice } from '../feedback/Notice';
 import { SectionLabel } from '../layout/SectionLabel';
 import { OpenFoodFactsCredit } from './OpenFoodFactsCredit';
@@ -54,7 +54,7 @@ export function ProductSearchResults({ query, onPickFood }: ProductSearchResults
           />
         )}
         {isSettled && !hasNextPage && hits.length === 0 && (
-          <Caption>{getText('openFoodFacts.noResults', { query })}</Caption>
+          <Text color="textSecondary">{getText('openFoodFacts.noResults', { query })}</Text>
         )}
       </Column>
       {hits.length > 0 && <OpenFoodFactsCredit />}

@@ -13,18 +13,21 @@ interface ScreenHeaderProps {
   title?: string;
   /** Icon buttons at the trailing edge. */
   actions?: ReactNode;
+  /** Widens the leading side to match two actions, so that the title stays centred. */
+  hasTwoActions?: boolean;
   /** Shows a cross, for a screen that interrupts a task. */
   isDismissible?: boolean;
   onBack?: () => void;
 }
 
 /** The header of a pushed screen. */
-export function ScreenHeader({ title, actions, isDismissible, onBack }: ScreenHeaderProps) {
+export function ScreenHeader(props: ScreenHeaderProps) {
+  const { title, actions, hasTwoActions, isDismissible, onBack } = props;
   const styles = useStyles();
   const navigation = useNavigation();
   return (
     <Row gap="sm" style={styles.header}>
-      <Row style={styles.side}>
+      <Row style={[styles.side, hasTwoActions && styles.wideSide]}>
         <IconButton
           icon={isDismissible ? 'close' : 'chevron-back'}
           label={getText(isDismissible ? 'common.close' : 'common.back')}
@@ -59,6 +62,7 @@ export function TabHeader({ title, actions }: { title: string; actions?: ReactNo
 const useStyles = makeStyles(({ spacing }) => ({
   header: { minHeight: 60, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   side: { flexGrow: 1 },
+  wideSide: { width: 2 * MIN_TOUCH_TARGET + spacing.sm, minWidth: MIN_TOUCH_TARGET, flexShrink: 1 },
   // Balances the back button, so that the title is centred.
   spacer: { width: MIN_TOUCH_TARGET },
   title: { flexShrink: 1 },

@@ -23,8 +23,8 @@ import { leaveStep, useHasUnsavedInput } from './unsavedInput';
 
 const SNAP_POINTS = ['100%'];
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
-/** The strip of backdrop that stays visible below the status bar. */
-const TOP_GAP = 16;
+/** The strip of backdrop that stays visible below the status bar. It ends above the header text. */
+const TOP_GAP = 4;
 
 function Backdrop({ animatedIndex }: BottomSheetBackdropProps) {
   const styles = useStyles();

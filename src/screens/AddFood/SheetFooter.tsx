@@ -11,6 +11,12 @@ export function SheetFooter({ children }: { children: ReactNode }) {
   );
 }
 
-const useStyles = makeStyles(({ spacing }) => ({
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+const useStyles = makeStyles(({ colors, spacing }) => ({
+  footer: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
 }));

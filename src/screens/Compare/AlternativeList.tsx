@@ -90,9 +90,9 @@ export function AlternativeList(props: AlternativeListProps) {
         role="radio"
         aria-checked={isSelected}
         name={food.name}
-        badge={food.brand ? <Caption numberOfLines={1}>{food.brand}</Caption> : null}
         details={
           <>
+            {food.brand ? <Caption numberOfLines={1}>{food.brand}</Caption> : null}
             <Caption>{formatDetails(food, props.subjectBasis)}</Caption>
             {isLargeText && proteinDensity}
           </>

@@ -20,6 +20,7 @@ import type { Estimate, InputMode } from './useEstimate';
 
 /** Cancel is not in the footer, where a double tap on Estimate would hit it. */
 function Progress({ onCancel }: { onCancel: () => void }) {
+  const styles = useStyles();
   const title = getText('estimate.progressTitle');
   return (
     <Column isFlexible align="center" justify="center" gap="md" aria-live="polite">
@@ -28,7 +29,12 @@ function Progress({ onCancel }: { onCancel: () => void }) {
       <Text color="textSecondary" align="center">
         {getText('estimate.progressMessage')}
       </Text>
-      <Button title={getText('common.cancel')} variant="secondary" onPress={onCancel} />
+      <Button
+        title={getText('common.cancel')}
+        variant="secondary"
+        onPress={onCancel}
+        style={styles.cancelButton}
+      />
     </Column>
   );
 }
@@ -84,4 +90,7 @@ export function InputStep({ estimate }: { estimate: Estimate }) {
   );
 }
 
-const useStyles = makeStyles(({ spacing }) => ({ privacy: { paddingHorizontal: spacing.lg } }));
+const useStyles = makeStyles(({ spacing }) => ({
+  privacy: { paddingHorizontal: spacing.lg },
+  cancelButton: { minWidth: 180, marginTop: spacing.xs },
+}));

@@ -9,6 +9,7 @@ import {
   hasImpossibleComposition,
   sumMacroGrams,
 } from '../../domain/foodValidation';
+import { MAX_KCAL_PER_100 } from '../../domain/limits';
 import { convertToLabel } from '../../domain/nutritionLabel';
 import { formatKcalPer100 } from '../../localization/formatAmounts';
 import { formatGrams, formatKcal } from '../../localization/formatNumbers';
@@ -60,7 +61,7 @@ export function LabelSummary(props: LabelCheckProps) {
           grams={{ protein: macros.protein100, carbs: macros.carbs100, fat: macros.fat100 }}
         />
       )}
-      {hasEnergyMismatch({ ...macros, kcal100 }) && (
+      {kcal100 <= MAX_KCAL_PER_100 && hasEnergyMismatch({ ...macros, kcal100 }) && (
         <Notice
           tone="warning"
           message={getText('foodEditor.energyMismatch', { energy: formatKcal(macroKcal) })}

@@ -30,8 +30,8 @@ export function PantryScreen() {
     if (!isPro) {
       return (
         <LockedState
-          title={getText('addFood.pantryLocked.title')}
-          message={getText('addFood.pantryLocked.message')}
+          title={getText('pantry.lockedTitle')}
+          message={getText('pantry.lockedMessage')}
         />
       );
     }

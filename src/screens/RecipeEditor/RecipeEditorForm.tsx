@@ -57,6 +57,7 @@ export function RecipeEditorForm(props: ScreenProps<'RecipeEditor'> & { draft: R
         <ScreenHeader
           title={getText(isSaved ? 'recipeEditor.editTitle' : 'recipes.new')}
           actions={headerActions}
+          hasTwoActions={isSaved}
         />
       }
       footer={

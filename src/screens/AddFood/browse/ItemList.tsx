@@ -15,8 +15,11 @@ import { formatKcal } from '../../../localization/formatNumbers';
 import { getText } from '../../../localization/text';
 import type { ItemMatch } from '../../../services/diary/searchItems';
 import type { AddFoodStep } from '../../../stores/addFoodStore';
+import { spacing } from '../../../theme/tokens';
 import { AddedSummary } from './AddedSummary';
 import type { BrowseState } from './useBrowseState';
+
+const CONTENT_STYLE = { paddingVertical: spacing.xs };
 
 export interface BrowseListProps {
   state: BrowseState;
@@ -96,6 +99,7 @@ export function ItemList({ rows, emptyState, onEndReached, ...props }: ItemListP
         ListFooterComponent={rows.some(isProductRow) ? <OpenFoodFactsCredit /> : null}
         onEndReached={onEndReached}
         windowSize={5}
+        contentContainerStyle={CONTENT_STYLE}
         keyboardShouldPersistTaps="handled"
       />
       <AddedSummary entries={props.state.addedEntries} />

@@ -52,8 +52,8 @@ export function TabContent(props: BrowseListProps) {
   if (tab === 'pantry' && !isPro) {
     const lockedState = (
       <LockedState
-        title={getText('addFood.pantryLocked.title')}
-        message={getText('addFood.pantryLocked.message')}
+        title={getText('pantry.lockedTitle')}
+        message={getText('pantry.lockedMessage')}
       />
     );
     return <ItemList {...props} rows={[]} emptyState={lockedState} />;

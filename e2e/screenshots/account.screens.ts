@@ -27,13 +27,6 @@ async function captureState(
   await captureScreen(page, `account-${name}`);
 }
 
-/** A turning spinner slows each capture, and the unanswered request times out before the last. */
-async function pauseSpinners(page: Page): Promise<void> {
-  await page.addStyleTag({
-    content: '[role="progressbar"] > * { animation-play-state: paused !important; }',
-  });
-}
-
 async function openAccountWith(page: Page, options: AppOptions): Promise<void> {
   await openApp(page, options);
   await openAccount(page);
@@ -74,7 +67,6 @@ test('sign-in', async ({ page }) => {
   await captureState(page, 'synced', 'Backup is up to date');
 
   await page.route(SYNC_URL, () => undefined);
-  await pauseSpinners(page);
   await pressButton(page, 'Sync now');
   await captureState(page, 'syncing', 'Syncing…');
 });
@@ -146,7 +138,6 @@ test('before onboarding', async ({ page, openDevice }) => {
   await pressButton(page, 'Sign out');
   // The second page is left unanswered, which keeps the progress on screen.
   await page.route('**/sync?since=*', () => undefined);
-  await pauseSpinners(page);
   await signIn(page, email);
   await captureState(page, 'restoring', 'Restoring your diary');
 });

@@ -75,6 +75,15 @@ describe('listRecentItems', () => {
     expect(listNames(recent)).toEqual(['Dal', 'Soup', 'Oats']);
   });
 
+  it('returns the amount of each food’s latest entry', async () => {
+    const quantities = [40, 80, 60];
+    const database = await createHistory(
+      quantities.map((quantity) => ({ foodId: oats.id, quantity })),
+    );
+    const { recent } = await database.read((connection) => listRecentItems(connection, null));
+    expect(recent).toMatchObject([{ amount: { quantity: 60 } }]);
+  });
+
   it('omits a food that no longer exists', async () => {
     const database = await createHistory([{ foodId: buildFood().id }]);
     const lists = await database.read((connection) => listRecentItems(connection, 'lunch'));

@@ -1,7 +1,7 @@
 import type { Connection } from '../../db/database';
 import { findRecords } from '../../db/recordRows';
-import { listLastAmounts, listLatestUsages } from '../../db/repositories/entryHistory';
-import { getDefaultAmount } from '../../domain/amounts';
+import { listLastAmounts, listLatestUsages, type Usage } from '../../db/repositories/entryHistory';
+import { getDefaultAmount, type Amount } from '../../domain/amounts';
 import {
   createItemLoggable,
   getItemSource,
@@ -24,6 +24,10 @@ export function toRecipeItem(recipe: Recipe): LogItem {
   return { kind: 'recipe', recipe };
 }
 
+function toItemAmount(item: LogItem, lastAmount: Amount | undefined): ItemAmount {
+  return { item, amount: getDefaultAmount(createItemLoggable(item), lastAmount) };
+}
+
 /** Pairs each item with the amount it was last logged in, or with its default amount. */
 export async function attachLastAmounts(
   connection: Connection,
@@ -36,10 +40,7 @@ export async function attachLastAmounts(
     ...(await listLastAmounts(connection, 'recipe', recipeIds)),
   ];
   const amountsById = new Map(lastAmounts.map((amount) => [amount.sourceId, amount]));
-  return items.map((item) => ({
-    item,
-    amount: getDefaultAmount(createItemLoggable(item), amountsById.get(getItemSource(item).id)),
-  }));
+  return items.map((item) => toItemAmount(item, amountsById.get(getItemSource(item).id)));
 }
 
 /** Foods and recipes that have been deleted since are left out. */
@@ -47,15 +48,19 @@ export async function listRecentItems(
   connection: Connection,
   meal: Meal | null,
 ): Promise<{ usual: ItemAmount[]; recent: ItemAmount[] }> {
-  const usages = await listLatestUsages(connection, USAGE_SAMPLE_SIZE);
-  const { usualIds, recentIds } = rankRecents(usages, meal);
-  const ids = [...usualIds, ...recentIds];
-  const itemAmounts = await attachLastAmounts(connection, [
+  const { usual, recent } = rankRecents(
+    await listLatestUsages(connection, USAGE_SAMPLE_SIZE, meal),
+  );
+  const ids = [...usual, ...recent].map(({ sourceId }) => sourceId);
+  const items = [
     ...(await findRecords(connection, 'food', ids)).map(toFoodItem),
     ...(await findRecords(connection, 'recipe', ids)).map(toRecipeItem),
-  ]);
-  const itemsById = new Map(itemAmounts.map((entry) => [getItemSource(entry.item).id, entry]));
-  const selectItems = (selectedIds: string[]) =>
-    selectedIds.flatMap((id) => itemsById.get(id) ?? []);
-  return { usual: selectItems(usualIds), recent: selectItems(recentIds) };
+  ];
+  const itemsById = new Map(items.map((item) => [getItemSource(item).id, item]));
+  const selectItems = (usages: Usage[]) =>
+    usages.flatMap((usage) => {
+      const item = itemsById.get(usage.sourceId);
+      return item ? toItemAmount(item, usage) : [];
+    });
+  return { usual: selectItems(usual), recent: selectItems(recent) };
 }

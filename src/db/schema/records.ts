@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { ENTRY_STATUSES, ENTRY_UNITS, MEALS } from '../../domain/records/diaryEntry';
@@ -34,6 +35,7 @@ export const foods = sqliteTable(
   (table) => [
     index('foods_barcode').on(table.barcode),
     index('foods_favourite').on(table.favourite),
+    index('foods_name').on(sql`${table.name} collate nocase`),
   ],
 );
 

@@ -1,0 +1,1 @@
+CREATE INDEX `foods_name` ON `foods` ("name" collate nocase);

@@ -86,8 +86,7 @@ test('sync failures', async ({ page }) => {
     return route.fulfill({ json: { results }, headers: CORS_HEADERS });
   });
   await pressButton(page, 'Sync now');
-  await waitUntilSynced(page);
-  await captureState(page, 'rejected', 'couldn’t be backed up');
+  await captureState(page, 'rejected', 'Backup is incomplete');
 
   await openAccountWith(page, { offline: true });
   await captureState(page, 'offline', 'You’re offline');

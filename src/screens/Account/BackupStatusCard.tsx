@@ -19,6 +19,7 @@ const APPEARANCES: Record<BackupPhase, { icon: IconName; tone: 'primary' | 'warn
   pending: { icon: 'cloud-upload-outline', tone: 'primary' },
   restoring: { icon: 'cloud-download-outline', tone: 'primary' },
   notSetUp: { icon: 'cloud-outline', tone: 'primary' },
+  partial: { icon: 'cloud-outline', tone: 'warning' },
   offline: { icon: 'cloud-offline-outline', tone: 'warning' },
   failed: { icon: 'cloud-offline-outline', tone: 'warning' },
   paused: { icon: 'pause-outline', tone: 'warning' },

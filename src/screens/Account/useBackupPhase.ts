@@ -4,9 +4,17 @@ import type { SyncStatus } from '../../services/sync/syncStatus';
 import { useSyncStore } from '../../stores/syncStore';
 
 export type BackupPhase =
-  'paused' | 'offline' | 'restoring' | 'syncing' | 'failed' | 'notSetUp' | 'pending' | 'synced';
+  | 'paused'
+  | 'offline'
+  | 'restoring'
+  | 'syncing'
+  | 'failed'
+  | 'notSetUp'
+  | 'pending'
+  | 'partial'
+  | 'synced';
 
-export function useBackupPhase({ state, pendingCount }: SyncStatus): BackupPhase {
+export function useBackupPhase({ state, pendingCount, rejections }: SyncStatus): BackupPhase {
   const isOnline = useIsOnline();
   const isOnboarded = useIsOnboarded();
   const { isSyncing, hasFailed } = useSyncStore();
@@ -17,5 +25,6 @@ export function useBackupPhase({ state, pendingCount }: SyncStatus): BackupPhase
   if (state.restoreProgress && state.restoreProgress.totalCount > 0) return 'restoring';
   if (isSyncing || state.restoreProgress) return 'syncing';
   if (isOnboarded === false) return 'notSetUp';
-  return pendingCount > 0 ? 'pending' : 'synced';
+  if (pendingCount > 0) return 'pending';
+  return rejections.totalCount > 0 ? 'partial' : 'synced';
 }

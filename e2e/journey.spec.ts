@@ -57,6 +57,9 @@ test('a new user goes from onboarding through Pro and its expiry to a second pho
   await test.step('weigh in offline a week later, after Pro has expired', async () => {
     await selectDevOption(page, 'Store: expired');
     await selectDevOption(page, 'Clock: +1 week');
+    // The entitlement is checked when the day changes. Offline, the cached one would still hold.
+    await openTab(page, 'Settings');
+    await expect(page.getByText(/^Ended on/)).toBeVisible();
     await selectDevOption(page, 'Network: offline');
     await openTab(page, 'Weight');
     // The trend falls by 0.3 kg in 21 days, which adds 110 kcal to the estimate.
